@@ -1,0 +1,206 @@
+import { DAYS_PER_WEEK, isLocalDate, isTimeOfDay, type LocalDate } from '../calendar';
+import { findCatalogProduct } from '../catalog';
+import { isWithinLimits } from '../decimal';
+import { isAcceptedDose } from '../dose';
+import { INTERVAL_DAYS_LIMITS } from '../limits';
+import { LEAD_TIMES, type Medication, type Schedule, type Settings } from '../model';
+import {
+  alignToWeekday,
+  getDueAt,
+  getFirstDueDate,
+  getRestartDates,
+  hasDifferentDays,
+} from '../schedule/dueDates';
+import { getMedicationShots } from '../shots';
+import { canActivateMedication, canUseFeature } from '../tiers';
+import { PlusRequiredError, type Command, type CommandContext } from './command';
+import {
+  assertFeature,
+  assertValid,
+  normalizeName,
+  requireRecord,
+  requireWritableMedication,
+} from './guards';
+import { findEditedRecord, updateRecords, upsertRecord } from './records';
+import { buildShotRemoval } from './shots';
+
+export type MedicationInput = Schedule &
+  Pick<Medication, 'name' | 'catalogId' | 'route' | 'dose' | 'leadTimes'>;
+
+/** Sets `intervalDays` and `weekday` to the values that `frequency` implies. */
+export function normalizeSchedule({
+  frequency,
+  intervalDays,
+  weekday,
+  timeOfDay,
+  startDate,
+}: Schedule): Schedule {
+  return {
+    frequency,
+    intervalDays: { weekly: DAYS_PER_WEEK, daily: 1, everyNDays: intervalDays }[frequency],
+    weekday: frequency === 'weekly' ? weekday : null,
+    timeOfDay,
+    startDate,
+  };
+}
+
+function normalizeInput(input: MedicationInput): MedicationInput {
+  const schedule = normalizeSchedule(input);
+  const { catalogId, route, dose } = input;
+  assertValid(
+    catalogId === null || findCatalogProduct(catalogId) !== undefined,
+    'catalogId',
+    catalogId,
+  );
+  assertValid(isAcceptedDose(dose), 'dose', dose);
+  assertValid(
+    isWithinLimits(schedule.intervalDays, INTERVAL_DAYS_LIMITS),
+    'intervalDays',
+    schedule.intervalDays,
+  );
+  assertValid(
+    schedule.frequency !== 'weekly' || schedule.weekday !== null,
+    'weekday',
+    schedule.weekday,
+  );
+  assertValid(isTimeOfDay(schedule.timeOfDay), 'timeOfDay', schedule.timeOfDay);
+  assertValid(isLocalDate(schedule.startDate), 'startDate', schedule.startDate);
+  const leadTimes = LEAD_TIMES.filter((leadTime) => input.leadTimes.includes(leadTime));
+  return { ...schedule, name: normalizeName(input.name), catalogId, route, dose, leadTimes };
+}
+
+function assertCanActivate(
+  context: CommandContext,
+  catalogId: string | null,
+  replacedId?: string,
+): void {
+  if (catalogId === null) assertFeature(context, 'customMedications');
+  if (!canActivateMedication(context.diary, context.now, replacedId))
+    throw new PlusRequiredError('multipleMedications');
+}
+
+/** Without Plus, a newly active medication must be the writable one. */
+function getFreeSlotSettings(
+  { diary, now }: CommandContext,
+  id: string,
+): Partial<Settings> | undefined {
+  return canUseFeature('multipleMedications', diary.settings, now)
+    ? undefined
+    : { freeMedicationId: id };
+}
+
+/** With `replacedId` this is "Switch medication", which archives that one in the same write. */
+export function addMedication(input: MedicationInput, replacedId?: string): Command {
+  return (context) => {
+    const replaced = findEditedRecord(context.diary.medications, replacedId);
+    assertCanActivate(context, input.catalogId, replacedId);
+    const fields = normalizeInput(input);
+    const medication: Medication = {
+      ...fields,
+      id: context.createId(),
+      active: true,
+      firstDueDate: getFirstDueDate(fields, context.now),
+      rescheduledAt: null,
+      createdAt: context.now,
+    };
+    const archived = updateRecords(replaced ? [replaced] : [], { active: false });
+    return {
+      medications: { added: [...archived.added, medication], removed: archived.removed },
+      settings: getFreeSlotSettings(context, medication.id),
+    };
+  };
+}
+
+type ScheduleOrigin = Pick<Medication, 'firstDueDate' | 'rescheduledAt'>;
+
+function getEditedOrigin(
+  { now }: CommandContext,
+  medication: Medication,
+  schedule: Schedule,
+  restartDate?: LocalDate,
+): ScheduleOrigin {
+  if (hasDifferentDays(medication, schedule)) {
+    const isScheduled =
+      restartDate !== undefined &&
+      isLocalDate(restartDate) &&
+      alignToWeekday(schedule, restartDate) === restartDate;
+    assertValid(isScheduled, 'restartDate', restartDate);
+    return { firstDueDate: restartDate, rescheduledAt: now };
+  }
+
+  const { firstDueDate, rescheduledAt } = medication;
+  if (schedule.startDate > firstDueDate) {
+    return { firstDueDate: alignToWeekday(schedule, schedule.startDate), rescheduledAt: now };
+  }
+
+  // A first dose that is still ahead follows the edit, unless the user chose its date.
+  const movesFirstDose =
+    schedule.startDate !== medication.startDate ||
+    (schedule.timeOfDay !== medication.timeOfDay && rescheduledAt === null);
+  if (movesFirstDose && getDueAt(medication, firstDueDate) > now) {
+    const earliestDate = getFirstDueDate(schedule, now);
+    return {
+      firstDueDate: earliestDate < firstDueDate ? earliestDate : firstDueDate,
+      rescheduledAt,
+    };
+  }
+  return { firstDueDate, rescheduledAt };
+}
+
+/** `restartDate` is required if the weekday or frequency changes. See `getRestartDates`. */
+export function updateMedication(
+  id: string,
+  input: MedicationInput,
+  restartDate?: LocalDate,
+): Command {
+  return (context) => {
+    const medication = requireWritableMedication(context, id);
+    const fields = normalizeInput({ ...input, catalogId: medication.catalogId });
+    const origin = getEditedOrigin(context, medication, fields, restartDate);
+    return { medications: upsertRecord(medication, { ...medication, ...fields, ...origin }) };
+  };
+}
+
+export function archiveMedication(id: string): Command {
+  return ({ diary }) => {
+    const medication = requireRecord(diary.medications, id);
+    return { medications: upsertRecord(medication, { ...medication, active: false }) };
+  };
+}
+
+/** Restarts the schedule from now, so the archived period has no missed doses. */
+export function resumeMedication(id: string): Command {
+  return (context) => {
+    const medication = requireRecord(context.diary.medications, id);
+    if (medication.active) return {};
+    assertCanActivate(context, medication.catalogId);
+    const [firstDueDate] = getRestartDates(
+      medication,
+      getMedicationShots(context.diary.shots, id),
+      context.now,
+    );
+    return {
+      medications: updateRecords([medication], {
+        active: true,
+        firstDueDate,
+        rescheduledAt: context.now,
+      }),
+      settings: getFreeSlotSettings(context, id),
+    };
+  };
+}
+
+export function deleteMedicationWithShots(id: string): Command {
+  return ({ diary }) => ({
+    medications: { removed: [requireRecord(diary.medications, id)] },
+    ...buildShotRemoval(diary, getMedicationShots(diary.shots, id)),
+  });
+}
+
+export function chooseFreeMedication(id: string): Command {
+  return ({ diary }) => {
+    const medication = requireRecord(diary.medications, id);
+    assertValid(medication.active && medication.catalogId !== null, 'freeMedicationId', id);
+    return { settings: { freeMedicationId: id } };
+  };
+}

@@ -1,0 +1,45 @@
+import { HOUR_MS, type LocalDate } from '../calendar';
+import type { Dose } from '../dose';
+import type { InjectionSite, Medication, Shot, ShotSource } from '../model';
+import { attributeShot } from '../schedule/attribution';
+import { getMedicationShots, isDoseTaken, isTaken } from '../shots';
+import type { Command } from './command';
+import { requireWritableMedication } from './guards';
+import { saveShot } from './shots';
+
+const DUPLICATE_WINDOW_MS = 24 * HOUR_MS;
+
+interface RemoteShotInput {
+  readonly medicationId: string;
+  readonly dose: Dose;
+  readonly site: InjectionSite | null;
+}
+
+/** Consecutive daily doses can be under 24 hours apart, so those must also share the dose date. */
+function isSameDose(
+  medication: Medication,
+  shot: Shot,
+  doseDate: LocalDate | null,
+  takenAt: number,
+): boolean {
+  if (!isTaken(shot) || Math.abs(shot.takenAt - takenAt) >= DUPLICATE_WINDOW_MS) return false;
+  return medication.intervalDays > 1 || doseDate === null || shot.countsFor === doseDate;
+}
+
+/**
+ * Logs a shot at `now` from the watch or a reminder, where the user cannot confirm a duplicate.
+ * A second report of the same dose adds only a site that the first one lacks.
+ */
+export function logRemoteShot(input: RemoteShotInput, source: ShotSource): Command {
+  return (context) => {
+    const medication = requireWritableMedication(context, input.medicationId);
+    const shots = getMedicationShots(context.diary.shots, medication.id);
+    const doseDate = attributeShot(medication, shots, context.now);
+
+    const duplicate = shots.findLast((shot) => isSameDose(medication, shot, doseDate, context.now));
+    if (duplicate) return saveShot({ ...duplicate, site: duplicate.site ?? input.site })(context);
+
+    const countsFor = isDoseTaken(shots, doseDate) ? null : doseDate;
+    return saveShot({ ...input, takenAt: context.now, countsFor, note: '' }, source)(context);
+  };
+}

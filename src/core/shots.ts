@@ -1,0 +1,53 @@
+import { groupByKey } from './arrays';
+import type { LocalDate } from './calendar';
+import type { Shot } from './model';
+
+const NO_SHOTS: readonly Shot[] = [];
+const groupCache = new WeakMap<readonly Shot[], Map<string, Shot[]>>();
+
+/** One medication's shots, oldest first. The result is stable while `shots` is. */
+export function getMedicationShots(shots: readonly Shot[], medicationId: string): readonly Shot[] {
+  let groups = groupCache.get(shots);
+  if (!groups) {
+    groups = groupByKey(shots, (shot) => shot.medicationId);
+    groupCache.set(shots, groups);
+  }
+  return groups.get(medicationId) ?? NO_SHOTS;
+}
+
+export function isTaken(shot: Shot): boolean {
+  return shot.status === 'taken';
+}
+
+export function findLastTakenShot(shots: readonly Shot[]): Shot | undefined {
+  return shots.findLast(isTaken);
+}
+
+/** The record that settles `doseDate`. If an import left both a shot and a skip, the shot. */
+export function findSettlingShot(
+  shots: readonly Shot[],
+  doseDate: LocalDate | null,
+): Shot | undefined {
+  if (doseDate === null) return undefined;
+  const settlingShots = shots.filter((shot) => shot.countsFor === doseDate);
+  return settlingShots.find(isTaken) ?? settlingShots[0];
+}
+
+export function isDoseTaken(shots: readonly Shot[], doseDate: LocalDate | null): boolean {
+  return findSettlingShot(shots, doseDate)?.status === 'taken';
+}
+
+export type SettlingShot = Shot & { readonly countsFor: LocalDate };
+
+/** The shot or skip that settles the latest dose. */
+export function findLatestSettlingShot(shots: readonly Shot[]): SettlingShot | undefined {
+  let latest: SettlingShot | undefined;
+  for (const shot of shots) {
+    if (isSettling(shot) && (!latest || shot.countsFor >= latest.countsFor)) latest = shot;
+  }
+  return latest;
+}
+
+function isSettling(shot: Shot): shot is SettlingShot {
+  return shot.countsFor !== null;
+}
