@@ -1,0 +1,12 @@
+import type { Instant } from '@/core/calendar';
+
+export interface Clock {
+  getNow(): Instant;
+  /** Calls `listener` at the start of each minute. Returns the unsubscribe function. */
+  onMinute(listener: () => void): () => void;
+  /**
+   * Resolves once `Date` uses the phone's current time zone. Hermes needs a reload for that,
+   * in which case the promise never settles.
+   */
+  syncTimeZone(): Promise<void>;
+}
