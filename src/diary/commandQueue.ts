@@ -1,0 +1,56 @@
+import { isEmptyChange, type DiaryChange } from '@/core/change';
+import type { Command } from '@/core/commands/command';
+import type { Diary } from '@/core/model';
+import { StorageReadError } from '@/db/errors';
+import { readDiary, type StoredDiary } from '@/db/readDiary';
+import { writeChange } from '@/db/writeChange';
+import type { Services } from '@/services/services';
+import { createSerialQueue } from './concurrency';
+import type { DiaryStore } from './state';
+
+export interface CommandResult {
+  readonly change: DiaryChange;
+  /** The diary after `change`. */
+  readonly diary: Diary;
+}
+
+/** Resolves once the change is on disk. If it rejects, nothing has changed. */
+export type ExecuteCommand = (command: Command) => Promise<CommandResult>;
+
+/** The only writer of storage and of `DiaryState.diary`. */
+export function createCommandQueue(store: DiaryStore, { storage, clock, createId }: Services) {
+  const enqueueTask = createSerialQueue();
+  let stored: StoredDiary | null = null;
+
+  async function loadOnce(): Promise<StoredDiary> {
+    if (stored) return stored;
+    try {
+      stored = await readDiary(storage);
+    } catch (error) {
+      store.setState({
+        loadStatus: error instanceof StorageReadError ? error.failure : 'unreadable',
+      });
+      throw error;
+    }
+    store.setState({ loadStatus: 'ready', diary: stored.diary, now: clock.getNow() });
+    return stored;
+  }
+
+  const executeCommand: ExecuteCommand = (command) =>
+    enqueueTask(async () => {
+      const current = await loadOnce();
+      const change = command({ diary: current.diary, now: clock.getNow(), createId });
+      if (isEmptyChange(change)) return { change, diary: current.diary };
+
+      stored = await writeChange(storage, current, change);
+      store.setState({ diary: stored.diary, now: clock.getNow() });
+      return { change, diary: stored.diary };
+    });
+
+  return {
+    executeCommand,
+    loadDiary: () => enqueueTask(loadOnce),
+    /** Queued, because it may reload the app and must not interrupt a write. */
+    syncTimeZone: () => enqueueTask(() => clock.syncTimeZone()),
+  };
+}

@@ -1,0 +1,5 @@
+// The English catalogue, one file per area. A key names its message, with or without parameters.
+export { common } from './common';
+export { reminders } from './reminders';
+export { snapshot } from './snapshot';
+export { terms } from './terms';
