@@ -26,6 +26,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'native-build',
+      globalSetup: '<rootDir>/test/native-build/globalSetup.ts',
       testMatch: ['<rootDir>/test/native-build/**/*.test.ts'],
     },
   ],

@@ -2,4 +2,5 @@
 export { common } from './common';
 export { reminders } from './reminders';
 export { snapshot } from './snapshot';
+export { system } from './system';
 export { terms } from './terms';
