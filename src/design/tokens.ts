@@ -43,5 +43,5 @@ export const MIN_TARGET_SIZE = 44;
 export const fontFamilies = {
   medium: 'Manrope_500Medium',
   semibold: 'Manrope_600SemiBold',
-  bold: 'Manrope_800ExtraBold',
+  bold: 'Manrope_700Bold',
 } as const;
