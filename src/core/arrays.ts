@@ -43,3 +43,14 @@ export function splitIntoRuns<Item>(
   }
   return runs;
 }
+
+/** Where ids repeat, the record of the later list wins. */
+export function indexById<Item extends { readonly id: string }>(
+  ...lists: (readonly Item[])[]
+): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  for (const items of lists) {
+    for (const item of items) itemsById.set(item.id, item);
+  }
+  return itemsById;
+}

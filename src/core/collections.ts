@@ -37,6 +37,10 @@ export function getRecords<Name extends CollectionName>(
   return collections[name];
 }
 
+export function countRecords(collections: Record<CollectionName, readonly unknown[]>): number {
+  return COLLECTION_NAMES.reduce((count, name) => count + collections[name].length, 0);
+}
+
 export function buildCollections(
   buildRecords: <Name extends CollectionName>(name: Name) => readonly RecordByCollection[Name][],
 ): Collections {
