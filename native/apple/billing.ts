@@ -42,7 +42,7 @@ export function createAppleBilling(): Billing {
       return getStatus();
     },
     onChange(listener) {
-      store.addListener('onStatusChange', ({ productId, status }) => {
+      store.addListener('onPlusStatusChange', ({ productId, status }) => {
         if (productId === PLUS_PRODUCT_ID) listener(status);
       });
     },
