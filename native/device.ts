@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { Weekday } from '@/core/calendar';
 import type { Device, LocaleInfo } from '@/services/device';
 
-function getLocale(): LocaleInfo {
+export function getLocale(): LocaleInfo {
   const [{ languageTag, regionCode, decimalSeparator, measurementSystem }] = getLocales();
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   const usesUsUnits = measurementSystem === null ? regionCode === 'US' : measurementSystem === 'us';

@@ -1,5 +1,6 @@
 import type { Widget } from 'react-native-android-widget';
 import { MINUTE_MS } from '../../src/core/calendar';
+import { fontFamilies } from '../../src/design/tokens';
 import { system } from '../../src/i18n/en/system';
 
 // app.config.ts loads this file without the bundler, so its imports are relative.
@@ -19,6 +20,7 @@ export const ANDROID_WIDGETS = {
     name: 'NextShotSmall',
     minWidth: '110dp',
     targetCellWidth: 2,
+    previewImage: './assets/widgets/small.png',
   },
   medium: {
     ...SHARED_OPTIONS,
@@ -26,5 +28,12 @@ export const ANDROID_WIDGETS = {
     name: 'NextShotMedium',
     minWidth: '250dp',
     targetCellWidth: 4,
+    previewImage: './assets/widgets/medium.png',
   },
 } satisfies Record<string, Widget>;
+
+/** The library finds a font by its file name, which equals `family`. */
+export const WIDGET_FONTS = Object.values(fontFamilies).map((family) => ({
+  family,
+  path: `./node_modules/@expo-google-fonts/manrope/${family.replace('Manrope_', '')}/${family}.ttf`,
+}));
