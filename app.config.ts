@@ -1,27 +1,27 @@
 // Expo transpiles this file alone. The hook lets it import other TypeScript files.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { ANDROID_WIDGETS } from './native/androidWidgets/definitions';
+import { ANDROID_WIDGETS, WIDGET_FONTS } from './native/androidWidgets/definitions';
+import { APP_ID } from './native/appId';
 import { version } from './package.json';
-import { darkColors, fontFamilies, lightColors } from './src/design/tokens';
+import { darkColors, lightColors, type ColorName } from './src/design/tokens';
 import { common } from './src/i18n/en/common';
 import { system } from './src/i18n/en/system';
 
-const APP_ID = 'app.injectiondiary';
 /** Both stores need a higher number for each upload. */
 const BUILD_NUMBER = 1;
+const SPLASH_IMAGE = './assets/splash-icon.png';
 
 /** Apple's reason codes for the APIs that the app and its libraries call. */
 const REQUIRED_REASON_APIS = {
-  UserDefaults: ['CA92.1', '1C8F.1'],
+  UserDefaults: ['CA92.1'],
   FileTimestamp: ['C617.1', '3B52.1'],
   SystemBootTime: ['35F9.1'],
   DiskSpace: ['E174.1'],
 };
 
-function getFontPath(fontFamily: string): string {
-  const weightName = fontFamily.replace('Manrope_', '');
-  return `./node_modules/@expo-google-fonts/manrope/${weightName}/${fontFamily}.ttf`;
+function getThemedColor(name: ColorName) {
+  return { light: lightColors[name], dark: darkColors[name] };
 }
 
 const ios: ExpoConfig['ios'] = {
@@ -45,6 +45,11 @@ const android: ExpoConfig['android'] = {
   package: APP_ID,
   versionCode: BUILD_NUMBER,
   allowBackup: false,
+  adaptiveIcon: {
+    foregroundImage: './assets/adaptive-icon-foreground.png',
+    monochromeImage: './assets/adaptive-icon-monochrome.png',
+    backgroundColor: lightColors.header,
+  },
   permissions: [
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -72,8 +77,10 @@ const plugins: ExpoConfig['plugins'] = [
   [
     'expo-splash-screen',
     {
+      image: SPLASH_IMAGE,
+      imageWidth: 120,
       backgroundColor: lightColors.header,
-      dark: { backgroundColor: darkColors.header },
+      dark: { image: SPLASH_IMAGE, backgroundColor: darkColors.header },
     },
   ],
   [
@@ -95,13 +102,26 @@ const plugins: ExpoConfig['plugins'] = [
   ],
   'react-native-health-connect',
   [
+    '@react-native-community/datetimepicker',
+    {
+      android: {
+        datePicker: { colorAccent: getThemedColor('accent') },
+        timePicker: {
+          headerBackground: getThemedColor('header'),
+          numbersSelectorColor: getThemedColor('accent'),
+        },
+      },
+    },
+  ],
+  [
     'react-native-android-widget',
     {
-      fonts: Object.values(fontFamilies).map(getFontPath),
+      fonts: WIDGET_FONTS.map(({ path }) => path),
       widgets: Object.values(ANDROID_WIDGETS),
     },
   ],
   '@bacons/apple-targets',
+  ['./plugins/withNotificationIcon.ts', { image: './assets/notification-icon.png' }],
   './plugins/withOfflineRelease.ts',
 ];
 
@@ -111,6 +131,7 @@ export default {
   version,
   scheme: 'injectiondiary',
   platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: lightColors.accent,
