@@ -10,7 +10,7 @@ export const MIN_WEIGHT_KG = 20;
 export const MAX_WEIGHT_KG = 400;
 
 export const INTERVAL_DAYS_LIMITS: DecimalLimits = { min: 1, max: 365, fractionDigits: 0 };
-export const HEIGHT_CM_LIMITS: DecimalLimits = { min: 50, max: 275, fractionDigits: 3 };
+export const HEIGHT_CM_LIMITS: DecimalLimits = { min: 50, max: 250, fractionDigits: 3 };
 
 export const METRIC_VALUE_LIMITS: Record<MetricKind, DecimalLimits> = {
   number: { min: -1_000_000, max: 1_000_000, fractionDigits: 2 },

@@ -4,9 +4,11 @@ import { endOfYear } from 'date-fns/endOfYear';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
+import { subMonths } from 'date-fns/subMonths';
 import { findPartitionIndex } from './arrays';
 import {
   addCalendarDays,
+  getLaterDate,
   getNoon,
   getStartOfDay,
   toLocalDate,
@@ -61,4 +63,17 @@ export function sliceByDateRange<Entry>(
     findPartitionIndex(records, (record) => getInstant(record) < start),
     findPartitionIndex(records, (record) => getInstant(record) < end),
   );
+}
+
+/** The last `monthCount` months up to `today`, or all time if null, cut to start at `firstDate`. */
+export function getRecentRange(
+  monthCount: number | null,
+  firstDate: LocalDate,
+  today: LocalDate,
+): DateRange {
+  const from =
+    monthCount === null
+      ? firstDate
+      : getLaterDate(firstDate, toLocalDate(subMonths(getNoon(today), monthCount)));
+  return { from, to: getLaterDate(from, today) };
 }

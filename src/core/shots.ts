@@ -1,5 +1,5 @@
 import { groupByKey } from './arrays';
-import type { LocalDate } from './calendar';
+import { getNoon, type Instant, type LocalDate } from './calendar';
 import type { Shot } from './model';
 
 const NO_SHOTS: readonly Shot[] = [];
@@ -15,7 +15,10 @@ export function getMedicationShots(shots: readonly Shot[], medicationId: string)
   return groups.get(medicationId) ?? NO_SHOTS;
 }
 
-export function isTaken(shot: Shot): boolean {
+/** The fields of a shot that the schedule depends on. */
+export type ShotTiming = Pick<Shot, 'status' | 'takenAt' | 'takenOn' | 'countsFor'>;
+
+export function isTaken(shot: ShotTiming): boolean {
   return shot.status === 'taken';
 }
 
@@ -37,17 +40,30 @@ export function isDoseTaken(shots: readonly Shot[], doseDate: LocalDate | null):
   return findSettlingShot(shots, doseDate)?.status === 'taken';
 }
 
-export type SettlingShot = Shot & { readonly countsFor: LocalDate };
+export type SettlingShot<Entry extends ShotTiming = ShotTiming> = Entry & {
+  readonly countsFor: LocalDate;
+};
 
 /** The shot or skip that settles the latest dose. */
-export function findLatestSettlingShot(shots: readonly Shot[]): SettlingShot | undefined {
-  let latest: SettlingShot | undefined;
+export function findLatestSettlingShot<Entry extends ShotTiming>(
+  shots: readonly Entry[],
+): SettlingShot<Entry> | undefined {
+  let latest: SettlingShot<Entry> | undefined;
   for (const shot of shots) {
     if (isSettling(shot) && (!latest || shot.countsFor >= latest.countsFor)) latest = shot;
   }
   return latest;
 }
 
-function isSettling(shot: Shot): shot is SettlingShot {
+function isSettling<Entry extends ShotTiming>(shot: Entry): shot is SettlingShot<Entry> {
   return shot.countsFor !== null;
+}
+
+/** A skip is listed and counted on the day that it skipped, not on the day of the tap. */
+export function getHistoryInstant(shot: ShotTiming): Instant {
+  return isTaken(shot) || shot.countsFor === null ? shot.takenAt : getNoon(shot.countsFor);
+}
+
+export function sortForHistory(shots: readonly Shot[]): Shot[] {
+  return [...shots].sort((left, right) => getHistoryInstant(left) - getHistoryInstant(right));
 }

@@ -9,7 +9,7 @@ const envelopeEntries = {
   version: v.literal(WATCH_ACTION_VERSION),
   id: v.pipe(v.string(), v.nonEmpty()),
   /** The time of the tap, in milliseconds since the Unix epoch. */
-  performedAt: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
+  performedAt: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(Date.UTC(9999, 0))),
 };
 
 export const watchActionSchema = v.variant('kind', [

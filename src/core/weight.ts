@@ -19,6 +19,10 @@ export function convertFromKg(kg: number, unit: WeightUnit): number {
   return kg / KG_PER_UNIT[unit];
 }
 
+export function convertToKg(amount: number, unit: WeightUnit): number {
+  return roundDecimal(amount * KG_PER_UNIT[unit], STORED_FRACTION_DIGITS);
+}
+
 export function isWeightInRange(kg: number): boolean {
   return kg >= MIN_WEIGHT_KG && kg <= MAX_WEIGHT_KG;
 }
@@ -39,7 +43,7 @@ export function parseWeight(text: string, unit: WeightUnit): Result<number, Deci
     fractionDigits: INPUT_FRACTION_DIGITS,
   });
   if (!amount.ok) return amount;
-  const kg = roundDecimal(amount.value * KG_PER_UNIT[unit], STORED_FRACTION_DIGITS);
+  const kg = convertToKg(amount.value, unit);
   return isWeightInRange(kg) ? { ok: true, value: kg } : { ok: false, reason: 'outOfRange' };
 }
 

@@ -51,6 +51,15 @@ export function SectionHeading({ title, summary }: { title: string; summary?: st
   );
 }
 
+/** A quiet explanation below a card. */
+export function Footnote({ children }: { children: string }) {
+  return (
+    <Text variant="caption" style={useStyles().footnote}>
+      {children}
+    </Text>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
   surface: {
     backgroundColor: colors.card,
@@ -62,6 +71,7 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
   padded: { padding: spacing.lg - 1, gap: spacing.md },
   list: { paddingHorizontal: spacing.lg - 1, paddingVertical: spacing.xs },
   divider: { height: 1, backgroundColor: colors.line },
+  footnote: { paddingHorizontal: spacing.sm },
   sectionHeading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,12 +1,22 @@
 import { View } from 'react-native';
 import Svg, { Circle, Text as SvgText } from 'react-native-svg';
-import { fontFamilies } from './tokens';
+import type { Tone } from './Icon';
+import { fontFamilies, type Colors } from './tokens';
 
 export interface RingColors {
   readonly track: string;
   readonly arc: string;
   readonly value: string;
   readonly caption: string;
+}
+
+export function getRingColors(colors: Colors, tone: Tone): RingColors {
+  return {
+    track: colors[`${tone}Tint`],
+    arc: colors[tone],
+    value: colors.text,
+    caption: colors.quietText,
+  };
 }
 
 interface RingProps {

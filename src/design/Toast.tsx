@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Icon } from './Icon';
-import { CheckIcon } from './icons';
+import { CheckIcon, CircleAlertIcon } from './icons';
 import { Cell } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -16,6 +16,7 @@ const BOTTOM_OFFSET = 92;
 
 interface Toast {
   readonly message: string;
+  readonly isFailure?: boolean;
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
@@ -43,10 +44,10 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, action } = toast;
+  const { message, isFailure, action } = toast;
   return (
     <View role="status" style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
-      <Icon icon={CheckIcon} color="page" />
+      <Icon icon={isFailure ? CircleAlertIcon : CheckIcon} color="page" />
       <Cell>
         <Text variant="label" color="page">
           {message}

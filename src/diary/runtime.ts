@@ -3,7 +3,6 @@ import { getChangedCollections, type DiaryChange } from '@/core/change';
 import { applyPlusStatus } from '@/core/commands/plus';
 import { applyReminderAction } from '@/core/commands/reminderActions';
 import type { CollectionName } from '@/core/model';
-import type { ReminderAction } from '@/core/reminderPlan';
 import { createFormatter } from '@/i18n/formatter';
 import { buildFailureNotification } from '@/presenters/reminderNotifications';
 import type { Services } from '@/services/services';

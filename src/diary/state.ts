@@ -16,8 +16,7 @@ export type BackgroundTask =
   | 'watchInbox'
   | 'health'
   | 'billing'
-  | 'timeZone'
-  | 'cache';
+  | 'timeZone';
 
 export interface DiaryState {
   readonly loadStatus: 'loading' | 'ready' | ReadFailure;

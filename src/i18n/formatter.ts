@@ -13,11 +13,13 @@ import { formatDecimal } from '@/core/decimal';
 import { formatDoseAmount, type Dose } from '@/core/dose';
 import { toImperialHeight } from '@/core/height';
 import type { Schedule, UnitSystem } from '@/core/model';
+import type { DateRange } from '@/core/periods';
 import { calculateBmi, formatWeightAmount, type WeightUnit } from '@/core/weight';
 import type { LocaleInfo } from '@/services/device';
 import { strings } from './strings';
 
-const REFERENCE_SUNDAY = '2023-01-01';
+/** Has no clock change in any zone, so every time of day exists on it. */
+export const REFERENCE_SUNDAY = '2023-01-01';
 
 const DATE_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -61,13 +63,21 @@ export function createFormatter(locale: LocaleInfo) {
   /** "Mon 11 Jan". */
   const formatDay = (date: LocalDate, today: LocalDate) =>
     formatLocalDate(date, isDistant(date, today) ? 'dayWithYear' : 'day');
+  const getDateStyle = (date: LocalDate, today: LocalDate): DateStyle =>
+    isDistant(date, today) ? 'dateWithYear' : 'date';
   /** "11 Jan". */
   const formatDate = (date: LocalDate, today: LocalDate) =>
-    formatLocalDate(date, isDistant(date, today) ? 'dateWithYear' : 'date');
+    formatLocalDate(date, getDateStyle(date, today));
   const formatTime = (instant: Instant) => formatInstant(instant, 'time');
   const formatTimeOfDay = (time: TimeOfDay) => formatTime(toInstant(REFERENCE_SUNDAY, time));
   const formatWeekday = (weekday: Weekday, style: 'weekday' | 'shortWeekday') =>
     formatLocalDate(addCalendarDays(REFERENCE_SUNDAY, weekday), style);
+
+  /** "26 Oct – 23 Nov", or one date if both ends are equal. */
+  function formatDateRange({ from, to }: DateRange, today: LocalDate): string {
+    const style = getDateStyle(from, today);
+    return [...new Set([from, to])].map((date) => formatLocalDate(date, style)).join(' – ');
+  }
 
   /** "Today", "Yesterday", "Tomorrow" or "Mon 11 Jan". */
   function formatRelativeDay(date: LocalDate, today: LocalDate): string {
@@ -117,7 +127,9 @@ export function createFormatter(locale: LocaleInfo) {
     formatInstant,
     formatLocalDate,
     formatDay,
+    getDateStyle,
     formatDate,
+    formatDateRange,
     formatTime,
     formatTimeOfDay,
     formatWeekday,

@@ -27,8 +27,6 @@ import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 import { buildSnapshotEntries } from './snapshotEntries';
 
-const ACKNOWLEDGED_ID_COUNT = 200;
-
 function buildMedication(
   diary: Diary,
   medication: Medication,
@@ -90,7 +88,7 @@ function buildWatchData(diary: Diary, now: Instant, formatter: Formatter): Snaps
     minWeightTenths: Math.round(min * 10),
     maxWeightTenths: Math.round(max * 10),
     decimalSeparator: formatter.locale.decimalSeparator,
-    acknowledgedActionIds: diary.device.processedWatchActionIds.slice(-ACKNOWLEDGED_ID_COUNT),
+    acknowledgedActionIds: diary.device.processedWatchActionIds,
     rejectedActionCount: diary.device.rejectedWatchActions.length,
   };
 }

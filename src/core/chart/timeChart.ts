@@ -46,6 +46,7 @@ export interface TimeChartData {
   readonly valueBand?: ValueRange;
   /** Values that the value axis always includes. */
   readonly axisValues?: readonly number[];
+  readonly hidesValueAxis?: boolean;
 }
 
 export interface TimeChartGeometry {
@@ -71,6 +72,10 @@ const DATE_AXIS_HEIGHT = 22;
 /** Keeps the line clear of the band labels above it and of the plot's edges. */
 const LINE_INSETS = { top: 30, bottom: 12, horizontal: 7 };
 const MAX_MARKER_COUNT = 16;
+
+export function estimateLabelWidth(label: string): number {
+  return label.length * CHARACTER_WIDTH;
+}
 
 function getValueDomain({ points, valueBand, axisValues = [] }: TimeChartData): ValueRange {
   const values = [
@@ -125,9 +130,11 @@ export function buildTimeChart(
 ): TimeChartGeometry {
   const { points, range, timeBands = [], valueBand } = data;
   const domain = getValueDomain(data);
-  const tickValues = ticks(domain.min, domain.max, 4);
-  const valueAxisWidth =
-    Math.max(...tickValues.map((value) => String(value).length)) * CHARACTER_WIDTH + 12;
+  const tickValues = data.hidesValueAxis ? [] : ticks(domain.min, domain.max, 4);
+  const valueAxisWidth = Math.max(
+    0,
+    ...tickValues.map((value) => estimateLabelWidth(String(value)) + 12),
+  );
   const plot = {
     x: valueAxisWidth,
     y: 0,
@@ -151,7 +158,7 @@ export function buildTimeChart(
   function toBandRectangle(band: TimeBand) {
     const left = band.start <= start ? plot.x : getX(band.start);
     const right = band.end >= end ? width : getX(band.end);
-    const fitsLabel = right - left >= band.label.length * CHARACTER_WIDTH + BAND_LABEL_INSET;
+    const fitsLabel = right - left >= estimateLabelWidth(band.label) + BAND_LABEL_INSET;
     return { ...plot, x: left, width: right - left, label: fitsLabel ? band.label : null };
   }
 

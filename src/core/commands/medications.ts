@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, isLocalDate, isTimeOfDay, type LocalDate } from '../calendar';
+import { DAYS_PER_WEEK, isLocalDate, isTimeOfDay, type Instant, type LocalDate } from '../calendar';
 import { findCatalogProduct } from '../catalog';
 import { isWithinLimits } from '../decimal';
 import { isAcceptedDose } from '../dose';
@@ -113,10 +113,10 @@ export function addMedication(input: MedicationInput, replacedId?: string): Comm
 
 type ScheduleOrigin = Pick<Medication, 'firstDueDate' | 'rescheduledAt'>;
 
-function getEditedOrigin(
-  { now }: CommandContext,
+export function getEditedOrigin(
   medication: Medication,
   schedule: Schedule,
+  now: Instant,
   restartDate?: LocalDate,
 ): ScheduleOrigin {
   if (hasDifferentDays(medication, schedule)) {
@@ -156,7 +156,7 @@ export function updateMedication(
   return (context) => {
     const medication = requireWritableMedication(context, id);
     const fields = normalizeInput({ ...input, catalogId: medication.catalogId });
-    const origin = getEditedOrigin(context, medication, fields, restartDate);
+    const origin = getEditedOrigin(medication, fields, context.now, restartDate);
     return { medications: upsertRecord(medication, { ...medication, ...fields, ...origin }) };
   };
 }

@@ -1,9 +1,9 @@
 import { HOUR_MS, type LocalDate } from '../calendar';
-import type { Dose } from '../dose';
+import { isSameAmount, type Dose } from '../dose';
 import type { InjectionSite, Medication, Shot, ShotSource } from '../model';
 import { attributeShot } from '../schedule/attribution';
 import { getMedicationShots, isDoseTaken, isTaken } from '../shots';
-import type { Command } from './command';
+import { CommandError, type Command } from './command';
 import { requireWritableMedication } from './guards';
 import { saveShot } from './shots';
 
@@ -37,6 +37,12 @@ export function logRemoteShot(input: RemoteShotInput, source: ShotSource): Comma
     const doseDate = attributeShot(medication, shots, context.now);
 
     const duplicate = shots.findLast((shot) => isSameDose(medication, shot, doseDate, context.now));
+    if (duplicate && !isSameAmount(duplicate.dose, input.dose)) {
+      throw new CommandError(
+        'doseAlreadyTaken',
+        `shot "${duplicate.id}" reports this dose with another amount`,
+      );
+    }
     if (duplicate) return saveShot({ ...duplicate, site: duplicate.site ?? input.site })(context);
 
     const countsFor = isDoseTaken(shots, doseDate) ? null : doseDate;

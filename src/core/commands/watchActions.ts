@@ -10,7 +10,7 @@ import { saveSideEffect } from './sideEffects';
 import { saveWeight } from './weights';
 
 /** The watch resends an action only until it is acknowledged, so old ids can be dropped. */
-const MAX_PROCESSED_ID_COUNT = 1000;
+const MAX_PROCESSED_ID_COUNT = 500;
 
 function toCommand(action: WatchAction): Command {
   return (context) => {

@@ -10,7 +10,7 @@ import {
   type LocalDate,
 } from '../calendar';
 import type { Medication, Schedule, Shot } from '../model';
-import { findLatestSettlingShot, isTaken, type SettlingShot } from '../shots';
+import { findLatestSettlingShot, isTaken, type SettlingShot, type ShotTiming } from '../shots';
 
 // In this directory, `shots` are the shots and skips of one medication, oldest first.
 
@@ -55,7 +55,7 @@ export function getIntervalStart(shot: SettlingShot): LocalDate {
 }
 
 /** The first unsettled dose after the latest settled one. It is in the past if it was missed. */
-export function getNextDueDate(medication: Medication, shots: readonly Shot[]): LocalDate {
+export function getNextDueDate(medication: Medication, shots: readonly ShotTiming[]): LocalDate {
   const latest = findLatestSettlingShot(shots);
   if (!latest) return medication.firstDueDate;
 

@@ -66,3 +66,19 @@ export function getIntervalProgress(schedule: Schedule, status: DoseStatus, now:
   );
   return Math.min(1, Math.max(0, (now - intervalStart) / (status.dueAt - intervalStart)));
 }
+
+export interface MedicationStatus {
+  readonly medication: Medication;
+  readonly status: DoseStatus;
+}
+
+/** The active medications, soonest dose first. */
+export function getActiveStatuses(
+  diary: Pick<Diary, 'medications' | 'shots'>,
+  now: Instant,
+): MedicationStatus[] {
+  return diary.medications
+    .filter(({ active }) => active)
+    .map((medication) => ({ medication, status: getMedicationStatus(diary, medication, now) }))
+    .sort((left, right) => left.status.dueAt - right.status.dueAt);
+}

@@ -11,4 +11,16 @@ export const reminders = {
   >,
   failedTitle: (action: string) => `${action} was not saved`,
   failedBody: 'Open Injection Diary to check your log.',
+  pending: (times: readonly string[]) =>
+    `${times.length === 1 ? 'Reminder' : 'Reminders'}: ${times.join(' · ')}`,
+  today: 'today',
+  snoozedUntil: (time: string) => `snoozed until ${time}`,
+  off: 'Reminders are off',
+  allow: 'Allow notifications',
+  deniedTitle: 'Notifications are off',
+  deniedMessage: 'Reminders cannot appear. Your schedule still shows here.',
+  inexactTitle: 'Reminders may be late',
+  inexactMessage: 'Allow “Alarms & reminders” so that Android delivers them on time.',
+  explanation:
+    '“On the day” is at 09:00, or at the due time if that is earlier. On a reminder, Take logs your scheduled dose, Snooze repeats it after an hour (up to three times), and Skip records a skipped dose.',
 };

@@ -1,0 +1,1 @@
+export { LogMenuScreen as default } from '@/features/log/LogMenuScreen';

@@ -1,0 +1,1 @@
+export { MetricEntryScreen as default } from '@/features/metrics/MetricEntryScreen';

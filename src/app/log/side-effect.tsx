@@ -1,0 +1,1 @@
+export { SideEffectScreen as default } from '@/features/sideEffects/SideEffectScreen';

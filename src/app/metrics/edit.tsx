@@ -1,0 +1,1 @@
+export { EditMetricScreen as default } from '@/features/metrics/EditMetricScreen';

@@ -1,0 +1,60 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import { toLocalDate, type Instant, type LocalDate } from '@/core/calendar';
+import type { Diary, Route } from '@/core/model';
+import { canUseFeature, type PlusFeature } from '@/core/tiers';
+import { getWeightUnit, type WeightUnit } from '@/core/weight';
+import type { Formatter } from '@/i18n/formatter';
+import type { DiaryRuntime } from './runtime';
+import type { DiaryState } from './state';
+
+export const RuntimeContext = createContext<DiaryRuntime | null>(null);
+
+export function useRuntime(): DiaryRuntime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext provider');
+  return runtime;
+}
+
+/** `select` must return a primitive or an object from the state, not a new object. */
+export function useDiaryState<Value>(select: (state: DiaryState) => Value): Value {
+  return useStore(useRuntime().store, select);
+}
+
+export function useDiary(): Diary {
+  return useDiaryState((state) => state.diary);
+}
+
+/** One collection, the settings or the device state. */
+export function useDiaryField<Key extends keyof Diary>(key: Key): Diary[Key] {
+  return useDiaryState((state) => state.diary[key]);
+}
+
+export function useNow(): Instant {
+  return useDiaryState((state) => state.now);
+}
+
+export function useToday(): LocalDate {
+  return useDiaryState((state) => toLocalDate(state.now));
+}
+
+export function useFormatter(): Formatter {
+  return useDiaryState((state) => state.formatter);
+}
+
+export function useWeightUnit(): WeightUnit {
+  return useDiaryState((state) => getWeightUnit(state.diary.settings.unitSystem));
+}
+
+export function useCanUseFeature(feature: PlusFeature): boolean {
+  return useDiaryState((state) => canUseFeature(feature, state.diary.settings, state.now));
+}
+
+/** Decides between "shot" and "dose" where no single medication is meant. */
+export function useMainRoute(): Route {
+  return useDiaryState(({ diary: { medications } }) =>
+    medications.length > 0 && medications.every(({ route }) => route === 'oral')
+      ? 'oral'
+      : 'injection',
+  );
+}

@@ -1,0 +1,30 @@
+import { useWindowDimensions } from 'react-native';
+import { countDaysBetween, MINUTE_MS, toLocalDate, type Instant } from '@/core/calendar';
+import { getIntervalProgress, type DoseStatus, type MedicationStatus } from '@/core/schedule/status';
+import { getRingColors, Ring } from '@/design/Ring';
+import { useTheme } from '@/design/theme';
+import { useNow } from '@/diary/hooks';
+import { strings } from '@/i18n/strings';
+
+function getRingText({ phase, doseDate, dueAt }: DoseStatus, now: Instant): { value: string; caption: string } {
+  if (phase === 'due') return { value: strings.snapshot.due, caption: strings.snapshot.todayUnit };
+  if (phase === 'notLogged') {
+    const dayCount = countDaysBetween(doseDate, toLocalDate(now));
+    return { value: String(dayCount), caption: strings.snapshot.dayAgoUnit(dayCount) };
+  }
+  return { value: strings.home.timeLeft(Math.ceil((dueAt - now) / MINUTE_MS)), caption: strings.home.toGo };
+}
+
+export function CountdownRing({ medication, status }: MedicationStatus) {
+  const now = useNow();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Ring
+      {...getRingText(status, now)}
+      size={112 * Math.min(2, Math.max(1, fontScale))}
+      progress={getIntervalProgress(medication, status, now)}
+      colors={getRingColors(colors, status.phase === 'notLogged' ? 'notice' : 'accent')}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { Card } from '@/design/Card';
+import { Text } from '@/design/Text';
+import { strings } from '@/i18n/strings';
+
+export function DisclaimerCard() {
+  return (
+    <Card title={strings.common.disclaimerTitle}>
+      <Text color="quietText">{strings.common.disclaimer}</Text>
+    </Card>
+  );
+}

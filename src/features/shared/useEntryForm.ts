@@ -1,0 +1,88 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+import { useController, useForm, type Control, type DefaultValues, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form';
+import type * as v from 'valibot';
+import { useDialog } from '@/design/Dialog';
+import { closeScreen } from '@/design/ScreenHeader';
+import { strings } from '@/i18n/strings';
+import { useActions, type CommandRequest, type DeleteRequest } from './useActions';
+
+interface EntryFormOptions<Values extends FieldValues, Parsed> {
+  readonly defaultValues: Values;
+  /** Receives the values because one field's rules can depend on another field. */
+  readonly createSchema: (values: Values) => v.GenericSchema<unknown, Parsed>;
+  /** May ask questions first. Undefined cancels the save and keeps the form. */
+  readonly buildRequest: (parsed: Parsed, values: Values) => CommandRequest | Promise<CommandRequest | undefined>;
+  readonly onSaved?: () => void | Promise<void>;
+}
+
+export interface FormActions {
+  readonly saveError: string | undefined;
+  submitForm(): Promise<void>;
+  deleteEntry(request: DeleteRequest): Promise<void>;
+}
+
+export interface EntryForm<Values extends FieldValues> extends FormActions {
+  readonly control: Control<Values, unknown, unknown>;
+}
+
+/** Validates, saves once however often Save is tapped, and asks before discarding edits. */
+export function useEntryForm<Values extends FieldValues, Parsed>({
+  defaultValues, createSchema, buildRequest, onSaved = closeScreen,
+}: EntryFormOptions<Values, Parsed>): EntryForm<Values> {
+  const navigation = useNavigation();
+  const showDialog = useDialog();
+  const { saveCommand, reportError, confirmAndDelete } = useActions();
+  const [saveError, setSaveError] = useState<string>();
+  const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
+  const { control, handleSubmit, getValues, formState: { isDirty } } = useForm<Values, unknown, Parsed>({
+    defaultValues: defaultValues as DefaultValues<Values>,
+    resolver: (values, context, options) => valibotResolver(createSchema(values) as v.GenericSchema<Values, Parsed>)(values, context, options),
+  });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const { discardTitle: title, discardMessage: message, discard, keepEditing } = strings.forms;
+    const canLeave = phase.current === 'finished' ||
+      (await showDialog({ title, message, buttons: [{ value: true, label: discard, variant: 'danger' }], cancelLabel: keepEditing }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  async function saveParsedValues(parsed: Parsed): Promise<void> {
+    const request = await buildRequest(parsed, getValues());
+    if (!request) return;
+    await saveCommand(request);
+    phase.current = 'finished';
+    await onSaved();
+  }
+
+  async function submitForm(): Promise<void> {
+    if (phase.current !== 'editing') return;
+    phase.current = 'saving';
+    setSaveError(undefined);
+    await handleSubmit(saveParsedValues)().catch((error: unknown) => setSaveError(reportError(error)));
+    if (phase.current === 'saving') phase.current = 'editing';
+  }
+
+  async function deleteEntry(request: DeleteRequest): Promise<void> {
+    if (!(await confirmAndDelete(request))) return;
+    phase.current = 'finished';
+    closeScreen();
+  }
+
+  return { control: control as EntryForm<Values>['control'], saveError, submitForm, deleteEntry };
+}
+
+/** The props that every field component takes. */
+export interface FieldProps<Value> {
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+  readonly error?: string;
+}
+
+export function useField<Values extends FieldValues, Name extends FieldPath<Values>>(form: EntryForm<Values>, name: Name, dependentFields?: FieldPath<Values>[]) {
+  const { field: { value, onChange, ref }, fieldState } = useController({ control: form.control, name, rules: { deps: dependentFields } });
+  const props: FieldProps<FieldPathValue<Values, Name>> = { value, onChange, error: fieldState.error?.message };
+  return { ...props, inputRef: ref };
+}

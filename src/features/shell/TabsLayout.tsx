@@ -1,0 +1,24 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { HouseIcon, ListIcon, PlusIcon, SettingsIcon, SyringeIcon } from '@/design/icons';
+import { TabBar } from '@/design/TabBar';
+import { strings } from '@/i18n/strings';
+
+const { tabs } = strings.shell;
+const TABS = [
+  { name: 'index', label: tabs.home, icon: HouseIcon },
+  { name: 'history', label: tabs.history, icon: ListIcon },
+  { name: 'log', label: tabs.log, icon: PlusIcon, isRaised: true },
+  { name: 'medications', label: tabs.medications, icon: SyringeIcon },
+  { name: 'settings', label: tabs.settings, icon: SettingsIcon },
+];
+
+export function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => <TabBar tabs={TABS} selectedIndex={state.index} onSelect={({ name }) => navigation.navigate(name)} />}
+    >
+      {TABS.map(({ name }) => <Tabs.Screen key={name} name={name} />)}
+    </Tabs>
+  );
+}

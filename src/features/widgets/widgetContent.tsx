@@ -1,0 +1,64 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Instant } from '@/core/calendar';
+import { HOME_URL } from '@/core/links';
+import type { Countdown, SnapshotDisplay } from '@/core/snapshot';
+import type { Tone } from '@/design/Icon';
+import { ClockIcon, DropletIcon, LockIcon, type IconComponent } from '@/design/icons';
+import { useRuntime } from '@/diary/hooks';
+import { strings } from '@/i18n/strings';
+import { joinDetails } from '@/i18n/text';
+import { ROUTE_ICONS } from '../shared/routeIcons';
+
+export interface WidgetProps {
+  readonly display: SnapshotDisplay;
+  readonly showsNames: boolean;
+  /** Android widgets cannot run a timer. */
+  readonly hasTimer?: boolean;
+  /** Makes the preview tappable. */
+  readonly onOpenUrl?: (url: string) => void;
+}
+
+interface WidgetContent {
+  readonly icon: IconComponent;
+  readonly tone: Tone;
+  readonly title: string;
+  readonly headline: ReactNode;
+  readonly detail: string;
+  readonly footer: string;
+  readonly summary: string;
+  readonly url: string;
+}
+
+/** "1:24:09", counting down each second and stopping at zero. */
+export function LiveTimer({ until }: { until: Instant }) {
+  const { clock } = useRuntime().services;
+  const [now, setNow] = useState(clock.getNow);
+  useEffect(() => {
+    const interval = setInterval(() => setNow(clock.getNow()), 1000);
+    return () => clearInterval(interval);
+  }, [clock]);
+
+  const secondCount = Math.max(0, Math.ceil((until - now) / 1000));
+  const minutesAndSeconds = [Math.floor(secondCount / 60) % 60, secondCount % 60].map((part) => String(part).padStart(2, '0'));
+  return [Math.floor(secondCount / 3600), ...minutesAndSeconds].join(':');
+}
+
+export function describeCountdown({ medication, entry }: Countdown, { showsNames, hasTimer = true }: Omit<WidgetProps, 'display'>): WidgetContent {
+  const isMissed = entry.phase === 'notLogged';
+  return {
+    ...entry,
+    icon: isMissed ? ClockIcon : ROUTE_ICONS[medication.route],
+    tone: isMissed ? 'notice' : 'accent',
+    title: showsNames ? joinDetails(medication.name, medication.doseText) : entry.title,
+    headline: entry.phase === 'shotDay' && hasTimer ? <LiveTimer until={entry.dueAt} /> : entry.headline,
+    url: medication.logUrl,
+  };
+}
+
+/** The text of the soonest countdown, or of the notice that replaces it. */
+export function describeDisplay({ display, ...options }: WidgetProps): WidgetContent {
+  if (display.kind === 'countdowns') return describeCountdown(display.countdowns[0], options);
+  const frame = { icon: DropletIcon, tone: 'accent', title: strings.common.appName } as const;
+  if (display.kind === 'noData') return { ...frame, ...strings.snapshot.noData, footer: '', summary: strings.snapshot.noData.headline, url: HOME_URL };
+  return { ...frame, ...display.notice, icon: display.notice.kind === 'withoutPlus' ? LockIcon : DropletIcon };
+}

@@ -1,0 +1,45 @@
+export const nutrition = {
+  title: 'Nutrition',
+  today: 'Nutrition today',
+  log: 'Log Nutrition',
+  edit: 'Edit Nutrition',
+  saved: 'Nutrition logged',
+  nutrients: {
+    calories: {
+      label: 'Calories',
+      unit: 'kcal',
+      caption: 'kcal',
+      amount: (value: string) => value,
+    },
+    proteinG: {
+      label: 'Protein',
+      unit: 'g',
+      caption: 'protein',
+      amount: (value: string) => `${value} g`,
+    },
+    fiberG: {
+      label: 'Fiber',
+      unit: 'g',
+      caption: 'fiber',
+      amount: (value: string) => `${value} g`,
+    },
+    waterMl: {
+      label: 'Water',
+      unit: 'ml',
+      caption: 'water',
+      amount: (value: string) => `${value} ml`,
+    },
+  },
+  amountRequired: 'Enter at least one amount.',
+  formNote: 'Fill in what you know and leave the rest empty. Entries add up to the day’s totals.',
+  glassOfWater: 'Glass of water',
+  glassDetail: (ml: number) => `Adds ${ml} ml to today`,
+  waterSaved: (ml: number) => `Water logged · ${ml} ml`,
+  day: 'Day',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  empty: {
+    title: 'Nothing logged yet',
+    message: 'Meals and water that you log appear here, day by day.',
+  },
+};

@@ -1,0 +1,38 @@
+export const weight = {
+  title: 'Weight',
+  noun: 'weight',
+  log: 'Log Weight',
+  logDetail: 'With your BMI',
+  edit: 'Edit Weight',
+  saved: (amount: string) => `Weight logged · ${amount}`,
+  bmi: (value: string) => `BMI ${value}`,
+  atHeight: (height: string) => `At ${height}`,
+  heightMissing: 'BMI needs your height',
+  setHeight: 'Set height',
+  down: (amount: string) => `${amount} down`,
+  up: (amount: string) => `${amount} up`,
+  noChange: 'No change',
+  enteredByYou: 'Entered by you',
+  fromHealthStore: (healthStore: string) => `From ${healthStore}`,
+  alsoSavedTo: (healthStore: string) =>
+    `Health sync is on, so this is also sent to ${healthStore}.`,
+  editStaysHere: (healthStore: string) => `Changes made here are not sent to ${healthStore}.`,
+  healthOffTitle: 'Health access off',
+  healthOffMessage: (healthStore: string) =>
+    `Weights are not syncing with ${healthStore}. You can still log them here.`,
+  empty: {
+    title: 'No weights yet',
+    message: 'Log one, or switch on health sync in Settings, and your chart starts here.',
+  },
+  maintenanceMode: 'Maintenance Mode',
+  maintenanceSaved: 'Maintenance Mode is on',
+  goalWeight: 'Goal weight',
+  maintenanceNote: (halfWidth: string) =>
+    `Your band reaches ${halfWidth} either side of this weight. Home and the chart show it, and Home says when your latest weight is outside it. Your schedules and reminders do not change.`,
+  band: (range: string) => `Band: ${range}`,
+  bandLegend: (range: string) => `Dashed: your band, ${range}`,
+  withinBand: 'Within your band',
+  aboveBand: (amount: string) => `${amount} above your band`,
+  belowBand: (amount: string) => `${amount} below your band`,
+  noWeightForBand: 'No weight logged yet',
+};
