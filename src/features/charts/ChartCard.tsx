@@ -22,25 +22,43 @@ interface ChartCardProps {
   readonly children: ReactNode;
 }
 
-export function ChartCard({ name, data, latestValue, formatValue, describeValue, badge, children }: ChartCardProps) {
+export function ChartCard({
+  name,
+  data,
+  latestValue,
+  formatValue,
+  describeValue,
+  badge,
+  children,
+}: ChartCardProps) {
   const { formatRelativeDateTime } = useFormatter();
   const today = useToday();
   const [selectedInstant, setSelectedInstant] = useState<Instant>();
   const selectedPoint = data.points.find(({ instant }) => instant === selectedInstant);
   const selectPoint = (point: ChartPoint | undefined) => setSelectedInstant(point?.instant);
   const value = selectedPoint?.value ?? latestValue;
-  const caption = selectedPoint ? formatRelativeDateTime(selectedPoint.instant, today) : strings.history.latest;
+  const caption = selectedPoint
+    ? formatRelativeDateTime(selectedPoint.instant, today)
+    : strings.history.latest;
 
   return (
     <Card>
       <Row wrap>
         <Cell minWidth={150}>
           <Text variant="caption">{joinDetails(caption, describeValue?.(value))}</Text>
-          <Text variant="display" role="heading">{formatValue(value)}</Text>
+          <Text variant="display" role="heading">
+            {formatValue(value)}
+          </Text>
         </Cell>
         {badge !== undefined && !selectedPoint && <Badge label={badge} />}
       </Row>
-      <LineChart name={name} data={data} formatValue={formatValue} selectedPoint={selectedPoint} onSelectPoint={selectPoint} />
+      <LineChart
+        name={name}
+        data={data}
+        formatValue={formatValue}
+        selectedPoint={selectedPoint}
+        onSelectPoint={selectPoint}
+      />
       {children}
     </Card>
   );

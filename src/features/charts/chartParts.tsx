@@ -14,10 +14,21 @@ export function useChartWidth(): [number, (event: LayoutChangeEvent) => void] {
 
 export function ChartLabel(props: TextProps) {
   const { colors } = useTheme();
-  return <SvgText fontFamily={fontFamilies.semibold} fontSize={CHART_FONT_SIZE} fill={colors.quietText} {...props} />;
+  return (
+    <SvgText
+      fontFamily={fontFamilies.semibold}
+      fontSize={CHART_FONT_SIZE}
+      fill={colors.quietText}
+      {...props}
+    />
+  );
 }
 
-export function ChartAxes({ geometry: { plot, valueTicks, dateTicks } }: { geometry: TimeChartGeometry }) {
+export function ChartAxes({
+  geometry: { plot, valueTicks, dateTicks },
+}: {
+  geometry: TimeChartGeometry;
+}) {
   const { colors } = useTheme();
   const { formatNumber, formatLocalDate, getDateStyle } = useFormatter();
   const today = useToday();
@@ -26,12 +37,23 @@ export function ChartAxes({ geometry: { plot, valueTicks, dateTicks } }: { geome
     <G>
       {valueTicks.map(({ value, y }) => (
         <G key={value}>
-          <Line x1={plot.x} x2={plot.x + plot.width} y1={y} y2={y} stroke={colors.quietText} opacity={0.18} />
-          <ChartLabel x={0} y={y + 4}>{formatNumber(value, 5)}</ChartLabel>
+          <Line
+            x1={plot.x}
+            x2={plot.x + plot.width}
+            y1={y}
+            y2={y}
+            stroke={colors.quietText}
+            opacity={0.18}
+          />
+          <ChartLabel x={0} y={y + 4}>
+            {formatNumber(value, 5)}
+          </ChartLabel>
         </G>
       ))}
       {dateTicks.map(({ date, x, anchor }) => (
-        <ChartLabel key={date} x={x} y={plot.height + 17} textAnchor={anchor}>{formatLocalDate(date, dateStyle)}</ChartLabel>
+        <ChartLabel key={date} x={x} y={plot.height + 17} textAnchor={anchor}>
+          {formatLocalDate(date, dateStyle)}
+        </ChartLabel>
       ))}
     </G>
   );

@@ -15,6 +15,15 @@ export function useChartRange(firstInstant: Instant | undefined) {
   const firstDate = firstInstant === undefined ? today : toLocalDate(firstInstant);
   return {
     range: getRecentRange(MONTH_COUNTS[span], firstDate, today),
-    rangeChips: <ChipGroup fill label={strings.history.range} options={SPANS} getLabel={(option) => strings.history.spans[option]} value={span} onChange={setSpan} />,
+    rangeChips: (
+      <ChipGroup
+        fill
+        label={strings.history.range}
+        options={SPANS}
+        getLabel={(option) => strings.history.spans[option]}
+        value={span}
+        onChange={setSpan}
+      />
+    ),
   };
 }

@@ -32,29 +32,56 @@ interface EntryListProps<Entry> {
 
 type ListItem<Entry> =
   | { readonly type: 'heading'; readonly record: Entry }
-  | { readonly type: 'entry'; readonly record: Entry; readonly isFirst: boolean; readonly isLast: boolean };
+  | {
+      readonly type: 'entry';
+      readonly record: Entry;
+      readonly isFirst: boolean;
+      readonly isLast: boolean;
+    };
 
-function buildItems<Entry>(records: readonly Entry[], getSectionKey: (record: Entry) => string): ListItem<Entry>[] {
+function buildItems<Entry>(
+  records: readonly Entry[],
+  getSectionKey: (record: Entry) => string,
+): ListItem<Entry>[] {
   const keyedRecords = records.map((record) => ({ record, key: getSectionKey(record) })).reverse();
-  return splitIntoRuns(keyedRecords, (first, other) => first.key === other.key).flatMap((section) => [
-    { type: 'heading' as const, record: section[0].record },
-    ...section.map(({ record }, index) => ({ type: 'entry' as const, record, isFirst: index === 0, isLast: index === section.length - 1 })),
-  ]);
+  return splitIntoRuns(keyedRecords, (first, other) => first.key === other.key).flatMap(
+    (section) => [
+      { type: 'heading' as const, record: section[0].record },
+      ...section.map(({ record }, index) => ({
+        type: 'entry' as const,
+        record,
+        isFirst: index === 0,
+        isLast: index === section.length - 1,
+      })),
+    ],
+  );
 }
 
 /** The body of every History tab. */
-export function EntryList<Entry extends { id: string }>({ records, getInstant, describeEntry, sectionBy = 'month', summarizeSection, children }: EntryListProps<Entry>) {
+export function EntryList<Entry extends { id: string }>({
+  records,
+  getInstant,
+  describeEntry,
+  sectionBy = 'month',
+  summarizeSection,
+  children,
+}: EntryListProps<Entry>) {
   const formatter = useFormatter();
   const today = useToday();
   const { confirmAndDelete } = useActions();
   const [recordCount, setRecordCount] = useState(INITIAL_RECORD_COUNT);
   const getDate = (record: Entry) => toLocalDate(getInstant(record));
-  const items = buildItems(records.slice(-recordCount), (record) => getDate(record).slice(0, SECTION_KEY_LENGTHS[sectionBy]));
+  const items = buildItems(records.slice(-recordCount), (record) =>
+    getDate(record).slice(0, SECTION_KEY_LENGTHS[sectionBy]),
+  );
 
   function renderItem({ item }: { item: ListItem<Entry> }) {
     const { record } = item;
     if (item.type === 'heading') {
-      const title = sectionBy === 'day' ? formatter.formatRelativeDay(getDate(record), today) : formatter.formatLocalDate(getDate(record), 'month');
+      const title =
+        sectionBy === 'day'
+          ? formatter.formatRelativeDay(getDate(record), today)
+          : formatter.formatLocalDate(getDate(record), 'month');
       return (
         <View style={styles.heading}>
           <SectionHeading title={title} summary={summarizeSection?.(record)} />
@@ -80,13 +107,22 @@ export function EntryList<Entry extends { id: string }>({ records, getInstant, d
       renderItem={renderItem}
       keyExtractor={({ type, record }) => `${type}/${record.id}`}
       getItemType={({ type }) => type}
-      onEndReached={recordCount < records.length ? () => setRecordCount(recordCount * 2) : undefined}
+      onEndReached={
+        recordCount < records.length ? () => setRecordCount(recordCount * 2) : undefined
+      }
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_PADDING}
-      ListHeaderComponent={<Column gap="md"><HistoryHeader />{children}</Column>}
+      ListHeaderComponent={
+        <Column gap="md">
+          <HistoryHeader />
+          {children}
+        </Column>
+      }
     />
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+});

@@ -16,7 +16,9 @@ export function HistoryHeader() {
         role="tab"
         label={strings.shell.tabs.history}
         options={tabs}
-        getLabel={(tab) => (tab === 'shots' && isOralOnly ? strings.history.dosesTab : strings.history.tabs[tab])}
+        getLabel={(tab) =>
+          tab === 'shots' && isOralOnly ? strings.history.dosesTab : strings.history.tabs[tab]
+        }
         value={selectedTab}
         onChange={(tab) => router.setParams({ tab })}
       />

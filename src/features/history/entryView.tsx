@@ -23,9 +23,19 @@ interface EntryDescription extends ListRowContent {
   readonly deleteCommand: Command;
 }
 
-export function createEntryView({ id, noun, value, editPath, deleteCommand, ...content }: EntryDescription): EntryView {
+export function createEntryView({
+  id,
+  noun,
+  value,
+  editPath,
+  deleteCommand,
+  ...content
+}: EntryDescription): EntryView {
   return {
-    content: { trailing: value !== undefined && <Text variant="heading">{value}</Text>, ...content },
+    content: {
+      trailing: value !== undefined && <Text variant="heading">{value}</Text>,
+      ...content,
+    },
     editHref: { pathname: editPath, params: { id } },
     deleteRequest: {
       command: deleteCommand,

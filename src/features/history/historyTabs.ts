@@ -13,6 +13,8 @@ export function useHistoryTabs(): { tabs: HistoryTab[]; selectedTab: HistoryTab 
   const params = useLocalSearchParams<{ tab?: string }>();
   const hasNutrition = useDiaryState(({ diary }) => diary.settings.nutritionEnabled);
   const hasMetrics = useDiaryState(({ diary }) => diary.metrics.length > 0);
-  const tabs = HISTORY_TABS.filter((tab) => (tab !== 'nutrition' || hasNutrition) && (tab !== 'metrics' || hasMetrics));
+  const tabs = HISTORY_TABS.filter(
+    (tab) => (tab !== 'nutrition' || hasNutrition) && (tab !== 'metrics' || hasMetrics),
+  );
   return { tabs, selectedTab: tabs.find((tab) => tab === params.tab) ?? 'shots' };
 }

@@ -37,26 +37,50 @@ export function CountdownCard({ medication, status }: MedicationStatus) {
         <Cell minWidth={124}>
           <Column gap="xs">
             <Row wrap gap="xs">
-              <Text variant="heading" role="heading">{medication.name} </Text>
+              <Text variant="heading" role="heading">
+                {medication.name}{' '}
+              </Text>
               <MedicationBadges medication={medication} />
             </Row>
             {status.phase === 'due' ? (
-              <LabeledValue label={terms.dueToday}>{strings.snapshot.since(formatter.formatTime(status.dueAt))}</LabeledValue>
+              <LabeledValue label={terms.dueToday}>
+                {strings.snapshot.since(formatter.formatTime(status.dueAt))}
+              </LabeledValue>
             ) : (
-              <LabeledValue label={terms.nextShot[medication.route]}>{formatter.formatRelativeDateTime(getDueAt(medication, status.upcomingDate), today)}</LabeledValue>
+              <LabeledValue label={terms.nextShot[medication.route]}>
+                {formatter.formatRelativeDateTime(getDueAt(medication, status.upcomingDate), today)}
+              </LabeledValue>
             )}
             <LabeledValue label={terms.lastShot[medication.route]}>
               {lastShot
-                ? joinDetails(formatter.formatRelativeDay(toLocalDate(lastShot.takenAt), today), lastShot.site && terms.sites[lastShot.site])
+                ? joinDetails(
+                    formatter.formatRelativeDay(toLocalDate(lastShot.takenAt), today),
+                    lastShot.site && terms.sites[lastShot.site],
+                  )
                 : strings.snapshot.noneLogged}
             </LabeledValue>
           </Column>
         </Cell>
       </Row>
-      {status.phase === 'notLogged' && <Banner icon={ClockIcon} title={strings.home.notLogged(formatter.formatDay(status.doseDate, today))} />}
-      {isReadOnly ? <ReadOnlyBanner medication={medication} /> : <DoseButtons medication={medication} status={status} />}
+      {status.phase === 'notLogged' && (
+        <Banner
+          icon={ClockIcon}
+          title={strings.home.notLogged(formatter.formatDay(status.doseDate, today))}
+        />
+      )}
+      {isReadOnly ? (
+        <ReadOnlyBanner medication={medication} />
+      ) : (
+        <DoseButtons medication={medication} status={status} />
+      )}
       {canChooseSite && lastShot?.site === null && (
-        <Button compact variant="tinted" icon={PersonStandingIcon} label={strings.home.addSite} onPress={() => router.navigate({ pathname: '/log/shot', params: { id: lastShot.id } })} />
+        <Button
+          compact
+          variant="tinted"
+          icon={PersonStandingIcon}
+          label={strings.home.addSite}
+          onPress={() => router.navigate({ pathname: '/log/shot', params: { id: lastShot.id } })}
+        />
       )}
       <PendingReminders medication={medication} />
     </Card>
@@ -69,11 +93,21 @@ function DoseButtons({ medication: { id: medicationId, route }, status }: Medica
   return (
     <Row wrap>
       <Cell minWidth={140}>
-        <Button icon={ROUTE_ICONS[route]} label={terms.logShot[route]} onPress={() => router.navigate({ pathname: '/log/shot', params: { medicationId } })} />
+        <Button
+          icon={ROUTE_ICONS[route]}
+          label={terms.logShot[route]}
+          onPress={() => router.navigate({ pathname: '/log/shot', params: { medicationId } })}
+        />
       </Cell>
       {status.doseDate === status.missedDate && (
         <Cell minWidth={72}>
-          <Button variant="tinted" label={strings.reminders.actions.skip} onPress={() => runCommand({ command: skipDose(medicationId, status.doseDate), confirmation })} />
+          <Button
+            variant="tinted"
+            label={strings.reminders.actions.skip}
+            onPress={() =>
+              runCommand({ command: skipDose(medicationId, status.doseDate), confirmation })
+            }
+          />
         </Cell>
       )}
     </Row>

@@ -1,18 +1,28 @@
 import { useWindowDimensions } from 'react-native';
 import { countDaysBetween, MINUTE_MS, toLocalDate, type Instant } from '@/core/calendar';
-import { getIntervalProgress, type DoseStatus, type MedicationStatus } from '@/core/schedule/status';
+import {
+  getIntervalProgress,
+  type DoseStatus,
+  type MedicationStatus,
+} from '@/core/schedule/status';
 import { getRingColors, Ring } from '@/design/Ring';
 import { useTheme } from '@/design/theme';
 import { useNow } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 
-function getRingText({ phase, doseDate, dueAt }: DoseStatus, now: Instant): { value: string; caption: string } {
+function getRingText(
+  { phase, doseDate, dueAt }: DoseStatus,
+  now: Instant,
+): { value: string; caption: string } {
   if (phase === 'due') return { value: strings.snapshot.due, caption: strings.snapshot.todayUnit };
   if (phase === 'notLogged') {
     const dayCount = countDaysBetween(doseDate, toLocalDate(now));
     return { value: String(dayCount), caption: strings.snapshot.dayAgoUnit(dayCount) };
   }
-  return { value: strings.home.timeLeft(Math.ceil((dueAt - now) / MINUTE_MS)), caption: strings.home.toGo };
+  return {
+    value: strings.home.timeLeft(Math.ceil((dueAt - now) / MINUTE_MS)),
+    caption: strings.home.toGo,
+  };
 }
 
 export function CountdownRing({ medication, status }: MedicationStatus) {

@@ -23,21 +23,35 @@ export function HomeScreen() {
   const shots = useDiaryField('shots');
   const countdowns = getActiveStatuses({ medications, shots }, now);
 
-  const dueToday = countdowns.filter(({ status }) => status.phase === 'shotDay' || status.phase === 'due');
-  const route = dueToday.some(({ medication }) => medication.route === 'injection') ? 'injection' : 'oral';
+  const dueToday = countdowns.filter(
+    ({ status }) => status.phase === 'shotDay' || status.phase === 'due',
+  );
+  const route = dueToday.some(({ medication }) => medication.route === 'injection')
+    ? 'injection'
+    : 'oral';
   const title = dueToday.length > 0 ? strings.terms.shotDay[route] : strings.home.title;
 
   return (
-    <Screen hasGradient overline={formatter.formatInstant(now, 'longDay')} title={isMaintaining(settings, now) ? strings.home.maintainingTitle : title}>
+    <Screen
+      hasGradient
+      overline={formatter.formatInstant(now, 'longDay')}
+      title={isMaintaining(settings, now) ? strings.home.maintainingTitle : title}
+    >
       {countdowns.length === 0 && <NoMedicationState />}
-      {countdowns.map((countdown) => <CountdownCard key={countdown.medication.id} {...countdown} />)}
+      {countdowns.map((countdown) => (
+        <CountdownCard key={countdown.medication.id} {...countdown} />
+      ))}
       <ReminderBanner />
       <SyncFailureBanners />
       <RejectedWatchActions />
       <HealthBanner />
       <Row wrap gap="md" align="stretch">
-        <Cell minWidth={156}><WeightTile /></Cell>
-        <Cell minWidth={156}><SideEffectsTile /></Cell>
+        <Cell minWidth={156}>
+          <WeightTile />
+        </Cell>
+        <Cell minWidth={156}>
+          <SideEffectsTile />
+        </Cell>
       </Row>
       <WeightBandCard />
       {settings.nutritionEnabled && <NutritionTodayCard />}

@@ -24,7 +24,10 @@ export function RunningTotals() {
         key={id}
         icon={SigmaIcon}
         title={strings.totals.inTotal(formatter.formatDose(sumTakenDoses(takenShots, dose.unit)))}
-        subtitle={joinDetails(medications.length > 1 && name, strings.totals.countSince(route, takenShots.length, firstDate))}
+        subtitle={joinDetails(
+          medications.length > 1 && name,
+          strings.totals.countSince(route, takenShots.length, firstDate),
+        )}
         onPress={() => openMedication(id)}
       />
     );

@@ -26,7 +26,11 @@ interface SummaryTileProps {
 function SummaryTile({ title, detail, historyTab, logLabel, logHref, children }: SummaryTileProps) {
   return (
     <Card style={styles.grow}>
-      <Pressable role="link" onPress={() => openHistoryTab(historyTab)} style={({ pressed }) => [styles.summary, pressed && styles.pressed]}>
+      <Pressable
+        role="link"
+        onPress={() => openHistoryTab(historyTab)}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+      >
         <Text variant="caption">{title}</Text>
         {children}
         <Text variant="caption">{detail}</Text>
@@ -44,11 +48,27 @@ export function WeightTile() {
   const weights = useDiaryField('weights');
   const latest = weights.at(-1);
   const detail = latest
-    ? joinDetails(text.bmi(formatter.formatBmi(latest.kg, heightCm)), describeWeightChange(weights, unit, formatter))
+    ? joinDetails(
+        text.bmi(formatter.formatBmi(latest.kg, heightCm)),
+        describeWeightChange(weights, unit, formatter),
+      )
     : strings.snapshot.noneLogged;
   return (
-    <SummaryTile title={text.title} detail={detail} historyTab="weight" logLabel={text.log} logHref="/log/weight">
-      <Figure value={latest ? formatWeightAmount(latest.kg, unit, formatter.locale.decimalSeparator) : strings.common.noValue} unit={unit} />
+    <SummaryTile
+      title={text.title}
+      detail={detail}
+      historyTab="weight"
+      logLabel={text.log}
+      logHref="/log/weight"
+    >
+      <Figure
+        value={
+          latest
+            ? formatWeightAmount(latest.kg, unit, formatter.locale.decimalSeparator)
+            : strings.common.noValue
+        }
+        unit={unit}
+      />
     </SummaryTile>
   );
 }
@@ -58,10 +78,21 @@ export function SideEffectsTile() {
   const symptoms = useSymptoms();
   const week = getPeriodRange('week', useToday(), useFormatter().locale.firstWeekday);
   const latest = symptoms.at(-1);
-  const detail = latest ? text.last(getSymptomLabel(latest), latest.severity) : strings.snapshot.noneLogged;
+  const detail = latest
+    ? text.last(getSymptomLabel(latest), latest.severity)
+    : strings.snapshot.noneLogged;
   return (
-    <SummaryTile title={text.title} detail={detail} historyTab="sideEffects" logLabel={text.log} logHref="/log/side-effect">
-      <Figure value={String(sliceByDateRange(symptoms, week, ({ occurredAt }) => occurredAt).length)} unit={text.thisWeek} />
+    <SummaryTile
+      title={text.title}
+      detail={detail}
+      historyTab="sideEffects"
+      logLabel={text.log}
+      logHref="/log/side-effect"
+    >
+      <Figure
+        value={String(sliceByDateRange(symptoms, week, ({ occurredAt }) => occurredAt).length)}
+        unit={text.thisWeek}
+      />
     </SummaryTile>
   );
 }

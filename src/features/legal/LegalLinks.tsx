@@ -7,8 +7,18 @@ import { strings } from '@/i18n/strings';
 export function LegalLinks() {
   return (
     <Row wrap style={styles.links}>
-      <Button compact variant="plain" label={strings.legal.terms.title} onPress={() => router.navigate('/terms')} />
-      <Button compact variant="plain" label={strings.legal.privacy.title} onPress={() => router.navigate('/privacy')} />
+      <Button
+        compact
+        variant="plain"
+        label={strings.legal.terms.title}
+        onPress={() => router.navigate('/terms')}
+      />
+      <Button
+        compact
+        variant="plain"
+        label={strings.legal.privacy.title}
+        onPress={() => router.navigate('/privacy')}
+      />
     </Row>
   );
 }

@@ -15,7 +15,12 @@ import { useEntryForm } from '../shared/useEntryForm';
 import { useInitialState } from '../shared/useInitialState';
 import { CatalogScreen } from './CatalogScreen';
 import { MedicationFields } from './MedicationFields';
-import { createCustomValues, createMedicationSchema, createProductValues, type MedicationValues } from './medicationValues';
+import {
+  createCustomValues,
+  createMedicationSchema,
+  createProductValues,
+  type MedicationValues,
+} from './medicationValues';
 
 const text = strings.medications;
 
@@ -29,9 +34,17 @@ export function AddMedicationScreen() {
   const title = replaced ? text.switch : text.add;
 
   return (
-    <PlusGate feature="multipleMedications" isExempt={canActivateMedication(diary, now, replaced?.id)}>
+    <PlusGate
+      feature="multipleMedications"
+      isExempt={canActivateMedication(diary, now, replaced?.id)}
+    >
       {defaultValues ? (
-        <AddMedicationForm title={title} defaultValues={defaultValues} replaced={replaced} onChangeProduct={() => setDefaultValues(null)} />
+        <AddMedicationForm
+          title={title}
+          defaultValues={defaultValues}
+          replaced={replaced}
+          onChangeProduct={() => setDefaultValues(null)}
+        />
       ) : (
         <CatalogScreen
           title={title}
@@ -51,7 +64,12 @@ interface AddMedicationFormProps {
   readonly onChangeProduct: () => void;
 }
 
-function AddMedicationForm({ title, defaultValues, replaced, onChangeProduct }: AddMedicationFormProps) {
+function AddMedicationForm({
+  title,
+  defaultValues,
+  replaced,
+  onChangeProduct,
+}: AddMedicationFormProps) {
   const { store, requestReminderPermission } = useRuntime();
   const { runCommand } = useActions();
   const showDialog = useDialog();
@@ -62,12 +80,17 @@ function AddMedicationForm({ title, defaultValues, replaced, onChangeProduct }: 
     const { diary, reminderPermission } = store.getState();
     const activeMedications = diary.medications.filter(({ active }) => active);
     const hasReminders = activeMedications.some(({ leadTimes }) => leadTimes.length > 0);
-    if (hasReminders && reminderPermission?.notifications === 'undetermined') await requestReminderPermission();
+    if (hasReminders && reminderPermission?.notifications === 'undetermined')
+      await requestReminderPermission();
 
     if (activeMedications.length === 2 && !replaced && !diary.settings.showMedicationNames) {
       const { accept, ...question } = text.namesOffer;
-      const showMedicationNames = await showDialog({ ...question, buttons: [{ value: true, label: accept }] });
-      if (showMedicationNames) await runCommand({ command: updatePreferences({ showMedicationNames }) });
+      const showMedicationNames = await showDialog({
+        ...question,
+        buttons: [{ value: true, label: accept }],
+      });
+      if (showMedicationNames)
+        await runCommand({ command: updatePreferences({ showMedicationNames }) });
     }
     router.dismissTo('/');
   }
@@ -75,7 +98,11 @@ function AddMedicationForm({ title, defaultValues, replaced, onChangeProduct }: 
   const form = useEntryForm({
     defaultValues,
     createSchema: (values) => createMedicationSchema(values, formatter),
-    buildRequest: (input) => ({ command: addMedication(input, replaced?.id), confirmation: text.addedMessage(input.name), canUndo: false }),
+    buildRequest: (input) => ({
+      command: addMedication(input, replaced?.id),
+      confirmation: text.addedMessage(input.name),
+      canUndo: false,
+    }),
     onSaved: finishSetup,
   });
 
@@ -84,7 +111,12 @@ function AddMedicationForm({ title, defaultValues, replaced, onChangeProduct }: 
       <MedicationFields
         form={form}
         onChangeProduct={onChangeProduct}
-        describeNextDose={(schedule, route) => text.firstDue(route, formatter.formatDateTime(getDueAt(schedule, getFirstDueDate(schedule, now))))}
+        describeNextDose={(schedule, route) =>
+          text.firstDue(
+            route,
+            formatter.formatDateTime(getDueAt(schedule, getFirstDueDate(schedule, now))),
+          )
+        }
       />
     </FormScreen>
   );

@@ -19,19 +19,45 @@ interface CatalogScreenProps {
   readonly onSelectCustom: (name: string) => void;
 }
 
-export function CatalogScreen({ title, subtitle, onSelectProduct, onSelectCustom }: CatalogScreenProps) {
+export function CatalogScreen({
+  title,
+  subtitle,
+  onSelectProduct,
+  onSelectCustom,
+}: CatalogScreenProps) {
   const [query, setQuery] = useState('');
   const runWithPlus = usePlusAction('customMedications');
   const products = searchCatalog(query);
   return (
     <Screen title={title} subtitle={subtitle} exit="close">
-      <TextField isLabelHidden label={text.search} placeholder={text.search} icon={SearchIcon} inputMode="search" autoCorrect={false} value={query} onChange={setQuery} />
+      <TextField
+        isLabelHidden
+        label={text.search}
+        placeholder={text.search}
+        icon={SearchIcon}
+        inputMode="search"
+        autoCorrect={false}
+        value={query}
+        onChange={setQuery}
+      />
       {products.length === 0 && <Footnote>{text.noMatch(query.trim())}</Footnote>}
       <ListCard>
         {products.map((product) => (
-          <ListRow key={product.id} icon={ROUTE_ICONS[product.route]} title={product.name} subtitle={text.productDetail(product.ingredient, product.route)} onPress={() => onSelectProduct(product)} />
+          <ListRow
+            key={product.id}
+            icon={ROUTE_ICONS[product.route]}
+            title={product.name}
+            subtitle={text.productDetail(product.ingredient, product.route)}
+            onPress={() => onSelectProduct(product)}
+          />
         ))}
-        <ListRow icon={PlusIcon} title={text.custom} subtitle={text.customDetail} trailing={<PlusBadge feature="customMedications" />} onPress={() => runWithPlus(() => onSelectCustom(query.trim()))} />
+        <ListRow
+          icon={PlusIcon}
+          title={text.custom}
+          subtitle={text.customDetail}
+          trailing={<PlusBadge feature="customMedications" />}
+          onPress={() => runWithPlus(() => onSelectCustom(query.trim()))}
+        />
       </ListCard>
       <Footnote>{text.trademarkNote}</Footnote>
     </Screen>

@@ -14,7 +14,13 @@ import { DoseStepsChart } from '../charts/DoseStepsChart';
 
 const INITIAL_STEP_COUNT = 8;
 
-export function DoseHistoryCard({ medication, shots }: { medication: Medication; shots: readonly Shot[] }) {
+export function DoseHistoryCard({
+  medication,
+  shots,
+}: {
+  medication: Medication;
+  shots: readonly Shot[];
+}) {
   const { formatDose, formatDateRange } = useFormatter();
   const today = useToday();
   const [visibleCount, setVisibleCount] = useState(INITIAL_STEP_COUNT);
@@ -25,18 +31,34 @@ export function DoseHistoryCard({ medication, shots }: { medication: Medication;
     <Card title={strings.totals.doseHistory}>
       <DoseStepsChart periods={periods} />
       <View>
-        {periods.slice(-visibleCount).reverse().map((step, index) => (
-          <View key={index}>
-            <Divider />
-            <ListRow
-              title={joinDetails(formatDose(step.dose), strings.totals.count(medication.route, step.shotCount))}
-              subtitle={formatDateRange({ from: toLocalDate(step.firstTakenAt), to: toLocalDate(step.lastTakenAt) }, today)}
-              trailing={<Text variant="heading">{formatDose(step.subtotal)}</Text>}
-            />
-          </View>
-        ))}
+        {periods
+          .slice(-visibleCount)
+          .reverse()
+          .map((step, index) => (
+            <View key={index}>
+              <Divider />
+              <ListRow
+                title={joinDetails(
+                  formatDose(step.dose),
+                  strings.totals.count(medication.route, step.shotCount),
+                )}
+                subtitle={formatDateRange(
+                  { from: toLocalDate(step.firstTakenAt), to: toLocalDate(step.lastTakenAt) },
+                  today,
+                )}
+                trailing={<Text variant="heading">{formatDose(step.subtotal)}</Text>}
+              />
+            </View>
+          ))}
       </View>
-      {visibleCount < periods.length && <Button compact variant="tinted" label={strings.totals.showEarlier} onPress={() => setVisibleCount(visibleCount * 2)} />}
+      {visibleCount < periods.length && (
+        <Button
+          compact
+          variant="tinted"
+          label={strings.totals.showEarlier}
+          onPress={() => setVisibleCount(visibleCount * 2)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,6 +1,10 @@
 import { router } from 'expo-router';
 import { countDaysBetween, toLocalDate, type LocalDate } from '@/core/calendar';
-import { getEditedOrigin, updateMedication, type MedicationInput } from '@/core/commands/medications';
+import {
+  getEditedOrigin,
+  updateMedication,
+  type MedicationInput,
+} from '@/core/commands/medications';
 import type { Medication, Schedule } from '@/core/model';
 import { getNextDueDate, getRestartDates, hasDifferentDays } from '@/core/schedule/dueDates';
 import { getDoseStatus } from '@/core/schedule/status';
@@ -20,7 +24,11 @@ import { useReadOnlyReason } from './ReadOnlyBanner';
 const text = strings.medications;
 
 export function EditMedicationScreen() {
-  return <RecordRoute collection="medications">{(medication) => (medication ? <GatedForm medication={medication} /> : <RedirectHome />)}</RecordRoute>;
+  return (
+    <RecordRoute collection="medications">
+      {(medication) => (medication ? <GatedForm medication={medication} /> : <RedirectHome />)}
+    </RecordRoute>
+  );
 }
 
 function GatedForm({ medication }: { medication: Medication }) {
@@ -47,7 +55,12 @@ function EditMedicationForm({ medication }: { medication: Medication }) {
       choices: getRestartDates(schedule, shots, now).map((date) => ({
         value: date,
         label: formatter.formatDay(date, today),
-        detail: lastShot && text.daysAfterLast(medication.route, countDaysBetween(toLocalDate(lastShot.takenAt), date)),
+        detail:
+          lastShot &&
+          text.daysAfterLast(
+            medication.route,
+            countDaysBetween(toLocalDate(lastShot.takenAt), date),
+          ),
       })),
     });
   }
@@ -56,13 +69,18 @@ function EditMedicationForm({ medication }: { medication: Medication }) {
     const changesDays = hasDifferentDays(medication, input);
     const restartDate = changesDays ? await askRestartDate(input) : undefined;
     if (changesDays && restartDate === undefined) return undefined;
-    return { command: updateMedication(medication.id, input, restartDate), confirmation: strings.common.changesSaved };
+    return {
+      command: updateMedication(medication.id, input, restartDate),
+      confirmation: strings.common.changesSaved,
+    };
   }
 
   function describeNextDose(schedule: Schedule): string {
     if (hasDifferentDays(medication, schedule)) return text.restartHint;
     const edited = { ...medication, ...schedule, ...getEditedOrigin(medication, schedule, now) };
-    return strings.shots.nextDue(formatter.formatDateTime(getDoseStatus(edited, getNextDueDate(edited, shots), now).dueAt));
+    return strings.shots.nextDue(
+      formatter.formatDateTime(getDoseStatus(edited, getNextDueDate(edited, shots), now).dueAt),
+    );
   }
 
   const form = useEntryForm({

@@ -1,5 +1,9 @@
 import { router } from 'expo-router';
-import { archiveMedication, deleteMedicationWithShots, resumeMedication } from '@/core/commands/medications';
+import {
+  archiveMedication,
+  deleteMedicationWithShots,
+  resumeMedication,
+} from '@/core/commands/medications';
 import type { Medication } from '@/core/model';
 import { canActivateMedication } from '@/core/tiers';
 import { ListCard } from '@/design/Card';
@@ -15,17 +19,37 @@ import { useReadOnlyReason } from './ReadOnlyBanner';
 
 const text = strings.medications;
 
-export function MedicationActions({ medication, shotCount }: { medication: Medication; shotCount: number }) {
+export function MedicationActions({
+  medication,
+  shotCount,
+}: {
+  medication: Medication;
+  shotCount: number;
+}) {
   const { id, name, route, active, catalogId } = medication;
   const showDialog = useDialog();
   const { runCommand, confirmAndDelete } = useActions();
   const isWritable = useReadOnlyReason(medication) === null;
   const canActivate = useDiaryState(({ diary, now }) => canActivateMedication(diary, now));
-  const runWithPlus = usePlusAction(catalogId === null ? 'customMedications' : 'multipleMedications');
+  const runWithPlus = usePlusAction(
+    catalogId === null ? 'customMedications' : 'multipleMedications',
+  );
 
-  const archiveRequest = { command: archiveMedication(id), confirmation: text.archivedMessage(name), canUndo: false };
-  const deleteRequest = { command: deleteMedicationWithShots(id), confirmation: text.deletedMessage(name) };
-  const resumeSchedule = () => runCommand({ command: resumeMedication(id), confirmation: text.resumedMessage(name), canUndo: false });
+  const archiveRequest = {
+    command: archiveMedication(id),
+    confirmation: text.archivedMessage(name),
+    canUndo: false,
+  };
+  const deleteRequest = {
+    command: deleteMedicationWithShots(id),
+    confirmation: text.deletedMessage(name),
+  };
+  const resumeSchedule = () =>
+    runCommand({
+      command: resumeMedication(id),
+      confirmation: text.resumedMessage(name),
+      canUndo: false,
+    });
 
   async function askAndDelete() {
     const question = text.deleteQuestion(name);
@@ -46,12 +70,36 @@ export function MedicationActions({ medication, shotCount }: { medication: Medic
 
   return (
     <ListCard>
-      {active && isWritable && <ListRow icon={PencilIcon} title={text.edit} subtitle={text.editDetail} onPress={() => router.navigate({ pathname: '/medication/edit', params: { id } })} />}
-      {active && <ListRow icon={RepeatIcon} title={text.switch} subtitle={text.switchDetail} onPress={() => openSwitchMedication(id)} />}
+      {active && isWritable && (
+        <ListRow
+          icon={PencilIcon}
+          title={text.edit}
+          subtitle={text.editDetail}
+          onPress={() => router.navigate({ pathname: '/medication/edit', params: { id } })}
+        />
+      )}
+      {active && (
+        <ListRow
+          icon={RepeatIcon}
+          title={text.switch}
+          subtitle={text.switchDetail}
+          onPress={() => openSwitchMedication(id)}
+        />
+      )}
       {active ? (
-        <ListRow icon={ArchiveIcon} title={text.archive} subtitle={text.archiveDetail} onPress={() => runCommand(archiveRequest)} />
+        <ListRow
+          icon={ArchiveIcon}
+          title={text.archive}
+          subtitle={text.archiveDetail}
+          onPress={() => runCommand(archiveRequest)}
+        />
       ) : (
-        <ListRow icon={ArchiveRestoreIcon} title={text.resume} subtitle={text.resumeDetail} onPress={isWritable && canActivate ? resumeSchedule : () => runWithPlus(resumeSchedule)} />
+        <ListRow
+          icon={ArchiveRestoreIcon}
+          title={text.resume}
+          subtitle={text.resumeDetail}
+          onPress={isWritable && canActivate ? resumeSchedule : () => runWithPlus(resumeSchedule)}
+        />
       )}
       <ListRow icon={TrashIcon} tone="notice" title={text.delete} onPress={askAndDelete} />
     </ListCard>

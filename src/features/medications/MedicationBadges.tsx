@@ -6,7 +6,9 @@ import { strings } from '@/i18n/strings';
 
 export function MedicationBadges({ medication }: { medication: Medication }) {
   const formatter = useFormatter();
-  const isInMaintenance = useDiaryState(({ diary, now }) => medication.active && isMaintaining(diary.settings, now));
+  const isInMaintenance = useDiaryState(
+    ({ diary, now }) => medication.active && isMaintaining(diary.settings, now),
+  );
   return (
     <>
       <Badge label={formatter.formatDose(medication.dose)} />

@@ -25,7 +25,11 @@ interface MedicationFieldsProps {
   readonly describeNextDose: (schedule: Schedule, route: Route) => string;
 }
 
-export function MedicationFields({ form, onChangeProduct, describeNextDose }: MedicationFieldsProps) {
+export function MedicationFields({
+  form,
+  onChangeProduct,
+  describeNextDose,
+}: MedicationFieldsProps) {
   const values = useWatch({ control: form.control }) as MedicationValues;
   const name = useField(form, 'name');
   const route = useField(form, 'route');
@@ -46,25 +50,52 @@ export function MedicationFields({ form, onChangeProduct, describeNextDose }: Me
     <>
       <Card>
         {product ? (
-          <ListRow compact icon={ROUTE_ICONS[route.value]} title={name.value} subtitle={text.productDetail(product.ingredient, route.value)} onPress={onChangeProduct} />
+          <ListRow
+            compact
+            icon={ROUTE_ICONS[route.value]}
+            title={name.value}
+            subtitle={text.productDetail(product.ingredient, route.value)}
+            onPress={onChangeProduct}
+          />
         ) : (
           <>
-            <TextField {...name} label={strings.forms.name} autoCapitalize="words" autoCorrect={false} />
-            <ChipGroup {...route} fill label={text.route} options={ROUTES} getLabel={(option) => strings.terms.routes[option]} />
+            <TextField
+              {...name}
+              label={strings.forms.name}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+            <ChipGroup
+              {...route}
+              fill
+              label={text.route}
+              options={ROUTES}
+              getLabel={(option) => strings.terms.routes[option]}
+            />
           </>
         )}
         <Row wrap align="flex-end">
           <Cell minWidth={124}>
             <TextField {...dose} isErrorHidden label={text.dose} inputMode="decimal" />
           </Cell>
-          <ChipGroup label={text.unit} options={DOSE_UNITS} getLabel={String} value={unit.value} onChange={changeUnit} />
+          <ChipGroup
+            label={text.unit}
+            options={DOSE_UNITS}
+            getLabel={String}
+            value={unit.value}
+            onChange={changeUnit}
+          />
         </Row>
         <FieldError message={dose.error} />
       </Card>
       <ScheduleCard form={form} />
       <Card title={strings.settings.reminders}>
         <LeadTimeChips {...leadTimes} />
-        {schedule && <IconCaption icon={CalendarCheckIcon}>{describeNextDose(schedule, route.value)}</IconCaption>}
+        {schedule && (
+          <IconCaption icon={CalendarCheckIcon}>
+            {describeNextDose(schedule, route.value)}
+          </IconCaption>
+        )}
       </Card>
     </>
   );

@@ -24,11 +24,19 @@ export function MedicationScreen() {
   const medication = useDiaryField('medications').find((candidate) => candidate.id === id);
   if (!medication) return <RedirectHome />;
 
-  const productDetail = strings.medications.productDetail(findCatalogProduct(medication.catalogId)?.ingredient, medication.route);
+  const productDetail = strings.medications.productDetail(
+    findCatalogProduct(medication.catalogId)?.ingredient,
+    medication.route,
+  );
   return (
     <Screen title={medication.name} exit="back">
       <Card>
-        <ListRow compact icon={ROUTE_ICONS[medication.route]} title={formatter.formatSchedule(medication)} subtitle={productDetail} />
+        <ListRow
+          compact
+          icon={ROUTE_ICONS[medication.route]}
+          title={formatter.formatSchedule(medication)}
+          subtitle={productDetail}
+        />
         <Row wrap>
           <MedicationBadges medication={medication} />
           {!medication.active && <Badge tone="notice" label={strings.medications.archived} />}

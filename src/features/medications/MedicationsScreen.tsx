@@ -25,19 +25,43 @@ export function MedicationsScreen() {
   const statuses = getActiveStatuses(diary, useNow());
   const onlyMedication = statuses.length === 1 ? statuses[0]?.medication : undefined;
   const archived = diary.medications.filter(({ active }) => !active);
-  const describeArchived = ({ id, route }: Medication) => strings.totals.count(route, getMedicationShots(diary.shots, id).filter(isTaken).length);
+  const describeArchived = ({ id, route }: Medication) =>
+    strings.totals.count(route, getMedicationShots(diary.shots, id).filter(isTaken).length);
 
   return (
     <Screen title={strings.shell.tabs.medications}>
-      {statuses.map((status) => <MedicationCard key={status.medication.id} {...status} />)}
-      {statuses.length === 0 ? <NoMedicationState /> : <Button icon={PlusIcon} label={text.add} onPress={() => router.navigate('/medication/new')} />}
-      {onlyMedication && <Button variant="tinted" icon={RepeatIcon} label={text.switch} onPress={() => openSwitchMedication(onlyMedication.id)} />}
+      {statuses.map((status) => (
+        <MedicationCard key={status.medication.id} {...status} />
+      ))}
+      {statuses.length === 0 ? (
+        <NoMedicationState />
+      ) : (
+        <Button
+          icon={PlusIcon}
+          label={text.add}
+          onPress={() => router.navigate('/medication/new')}
+        />
+      )}
+      {onlyMedication && (
+        <Button
+          variant="tinted"
+          icon={RepeatIcon}
+          label={text.switch}
+          onPress={() => openSwitchMedication(onlyMedication.id)}
+        />
+      )}
       {archived.length > 0 && (
         <>
           <SectionHeading title={text.archived} />
           <ListCard>
             {archived.map((medication) => (
-              <ListRow key={medication.id} icon={ROUTE_ICONS[medication.route]} title={medication.name} subtitle={describeArchived(medication)} onPress={() => openMedication(medication.id)} />
+              <ListRow
+                key={medication.id}
+                icon={ROUTE_ICONS[medication.route]}
+                title={medication.name}
+                subtitle={describeArchived(medication)}
+                onPress={() => openMedication(medication.id)}
+              />
             ))}
           </ListCard>
         </>
@@ -52,10 +76,18 @@ function MedicationCard({ medication, status }: MedicationStatus) {
   const dueAt = status.phase === 'due' ? status.dueAt : getDueAt(medication, status.upcomingDate);
   return (
     <Card>
-      <ListRow compact icon={ROUTE_ICONS[medication.route]} title={medication.name} subtitle={formatter.formatSchedule(medication)} onPress={() => openMedication(medication.id)} />
+      <ListRow
+        compact
+        icon={ROUTE_ICONS[medication.route]}
+        title={medication.name}
+        subtitle={formatter.formatSchedule(medication)}
+        onPress={() => openMedication(medication.id)}
+      />
       <Row wrap>
         <MedicationBadges medication={medication} />
-        <Text variant="caption">{strings.snapshot.next(formatter.formatRelativeDateTime(dueAt, today))}</Text>
+        <Text variant="caption">
+          {strings.snapshot.next(formatter.formatRelativeDateTime(dueAt, today))}
+        </Text>
       </Row>
       <ReadOnlyBanner medication={medication} />
     </Card>

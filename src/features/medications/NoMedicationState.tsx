@@ -10,7 +10,11 @@ const text = strings.medications;
 export function NoMedicationState() {
   const hasArchived = useDiaryField('medications').length > 0;
   return (
-    <EmptyState icon={SyringeIcon} title={hasArchived ? text.noneActiveTitle : text.emptyTitle} message={text.emptyMessage}>
+    <EmptyState
+      icon={SyringeIcon}
+      title={hasArchived ? text.noneActiveTitle : text.emptyTitle}
+      message={text.emptyMessage}
+    >
       <Button icon={PlusIcon} label={text.add} onPress={() => router.navigate('/medication/new')} />
     </EmptyState>
   );

@@ -20,6 +20,16 @@ export function ReadOnlyBanner({ medication }: { medication: Medication }) {
   if (reason === null) return null;
 
   const seePlus = { label: strings.common.seePlus, onPress: () => openPaywall(reason) };
-  const choose = { label: text.makeWritable, onPress: () => runCommand({ command: chooseFreeMedication(medication.id) }) };
-  return <Banner icon={LockIcon} title={text.readOnly} message={text.readOnlyReasons[reason]} actions={reason === 'multipleMedications' ? [seePlus, choose] : [seePlus]} />;
+  const choose = {
+    label: text.makeWritable,
+    onPress: () => runCommand({ command: chooseFreeMedication(medication.id) }),
+  };
+  return (
+    <Banner
+      icon={LockIcon}
+      title={text.readOnly}
+      message={text.readOnlyReasons[reason]}
+      actions={reason === 'multipleMedications' ? [seePlus, choose] : [seePlus]}
+    />
+  );
 }

@@ -19,16 +19,44 @@ export function ScheduleCard({ form }: { form: EntryForm<MedicationValues> }) {
   const intervalDays = useField(form, 'intervalDays');
   const timeOfDay = useField(form, 'timeOfDay');
   const startDate = useField(form, 'startDate');
-  const weekdays = [...WEEKDAYS.slice(locale.firstWeekday), ...WEEKDAYS.slice(0, locale.firstWeekday)];
+  const weekdays = [
+    ...WEEKDAYS.slice(locale.firstWeekday),
+    ...WEEKDAYS.slice(0, locale.firstWeekday),
+  ];
 
   return (
     <Card title={text.schedule}>
-      <ChipGroup {...frequency} fill label={text.frequency} options={FREQUENCIES} getLabel={(option) => text.frequencies[option]} />
-      {frequency.value === 'weekly' && <ChipGroup {...weekday} fill label={text.weekday} options={weekdays} getLabel={(option) => formatWeekday(option, 'shortWeekday')} />}
-      {frequency.value === 'everyNDays' && <TextField {...intervalDays} label={text.interval} unit={text.intervalUnit} inputMode="numeric" />}
+      <ChipGroup
+        {...frequency}
+        fill
+        label={text.frequency}
+        options={FREQUENCIES}
+        getLabel={(option) => text.frequencies[option]}
+      />
+      {frequency.value === 'weekly' && (
+        <ChipGroup
+          {...weekday}
+          fill
+          label={text.weekday}
+          options={weekdays}
+          getLabel={(option) => formatWeekday(option, 'shortWeekday')}
+        />
+      )}
+      {frequency.value === 'everyNDays' && (
+        <TextField
+          {...intervalDays}
+          label={text.interval}
+          unit={text.intervalUnit}
+          inputMode="numeric"
+        />
+      )}
       <Row wrap align="flex-start">
-        <Cell minWidth={120}><TimeField {...timeOfDay} label={text.timeOfDay} /></Cell>
-        <Cell minWidth={120}><DateField {...startDate} label={text.startDate} /></Cell>
+        <Cell minWidth={120}>
+          <TimeField {...timeOfDay} label={text.timeOfDay} />
+        </Cell>
+        <Cell minWidth={120}>
+          <DateField {...startDate} label={text.startDate} />
+        </Cell>
       </Row>
     </Card>
   );

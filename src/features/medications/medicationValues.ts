@@ -10,7 +10,10 @@ import type { Formatter } from '@/i18n/formatter';
 import { createDoseSchema, createNumberSchema, nameSchema } from '../shared/fieldSchemas';
 
 /** `MedicationInput` as the form holds it, with numbers as typed text. */
-export interface MedicationValues extends Omit<MedicationInput, 'dose' | 'intervalDays' | 'weekday'> {
+export interface MedicationValues extends Omit<
+  MedicationInput,
+  'dose' | 'intervalDays' | 'weekday'
+> {
   readonly dose: string;
   readonly unit: DoseUnit;
   readonly intervalDays: string;
@@ -33,11 +36,18 @@ export function createCustomValues(name: string, today: LocalDate): MedicationVa
   };
 }
 
-export function createProductValues({ id, name, route, frequency, unit }: CatalogProduct, today: LocalDate): MedicationValues {
+export function createProductValues(
+  { id, name, route, frequency, unit }: CatalogProduct,
+  today: LocalDate,
+): MedicationValues {
   return { ...createCustomValues(name, today), catalogId: id, route, frequency, unit };
 }
 
-export function toMedicationValues(medication: Medication, today: LocalDate, formatter: Formatter): MedicationValues {
+export function toMedicationValues(
+  medication: Medication,
+  today: LocalDate,
+  formatter: Formatter,
+): MedicationValues {
   return {
     ...medication,
     dose: formatDoseAmount(medication.dose, formatter.locale.decimalSeparator),
@@ -49,8 +59,13 @@ export function toMedicationValues(medication: Medication, today: LocalDate, for
 
 /** Null while the interval is not a valid number. */
 export function toSchedule(values: MedicationValues): Schedule | null {
-  const intervalDays = parseDecimal(values.frequency === 'everyNDays' ? values.intervalDays : '1', INTERVAL_DAYS_LIMITS);
-  return intervalDays.ok ? normalizeSchedule({ ...values, intervalDays: intervalDays.value }) : null;
+  const intervalDays = parseDecimal(
+    values.frequency === 'everyNDays' ? values.intervalDays : '1',
+    INTERVAL_DAYS_LIMITS,
+  );
+  return intervalDays.ok
+    ? normalizeSchedule({ ...values, intervalDays: intervalDays.value })
+    : null;
 }
 
 export function createMedicationSchema(values: MedicationValues, formatter: Formatter) {
@@ -60,8 +75,13 @@ export function createMedicationSchema(values: MedicationValues, formatter: Form
       name: nameSchema,
       dose: createDoseSchema(values.unit, formatter),
       // The other frequencies hide the field and imply their interval.
-      intervalDays: values.frequency === 'everyNDays' ? intervalSchema : v.fallback(intervalSchema, 1),
+      intervalDays:
+        values.frequency === 'everyNDays' ? intervalSchema : v.fallback(intervalSchema, 1),
     }),
-    v.transform((parsed): MedicationInput => ({ ...values, ...parsed, ...normalizeSchedule({ ...values, ...parsed }) })),
+    v.transform((parsed): MedicationInput => ({
+      ...values,
+      ...parsed,
+      ...normalizeSchedule({ ...values, ...parsed }),
+    })),
   );
 }

@@ -28,10 +28,18 @@ export function EditMetricScreen() {
 function MetricForm({ metric }: { metric: CustomMetric | undefined }) {
   const { diary } = useInitialState();
   const isSideEffect = useLocalSearchParams<{ kind?: string }>().kind === 'scale1to5';
-  const defaultValues: Omit<CustomMetric, 'id'> = metric ?? { name: '', unit: '', kind: isSideEffect ? 'scale1to5' : 'number' };
+  const defaultValues: Omit<CustomMetric, 'id'> = metric ?? {
+    name: '',
+    unit: '',
+    kind: isSideEffect ? 'scale1to5' : 'number',
+  };
   const form = useEntryForm({
     defaultValues,
-    createSchema: ({ kind }) => v.object({ name: nameSchema, unit: kind === 'number' ? createTextSchema(MAX_METRIC_UNIT_LENGTH) : v.string() }),
+    createSchema: ({ kind }) =>
+      v.object({
+        name: nameSchema,
+        unit: kind === 'number' ? createTextSchema(MAX_METRIC_UNIT_LENGTH) : v.string(),
+      }),
     buildRequest: ({ name, unit }, { kind }) => ({
       command: saveMetric({ id: metric?.id, name, unit, kind }),
       confirmation: metric ? strings.common.changesSaved : strings.medications.addedMessage(name),
@@ -44,11 +52,25 @@ function MetricForm({ metric }: { metric: CustomMetric | undefined }) {
   const newTitle = isSideEffect ? text.addSideEffect : text.add;
 
   return (
-    <FormScreen title={metric ? text.edit : newTitle} form={form} deleteRequest={metric && createMetricDeleteRequest(diary, metric)}>
+    <FormScreen
+      title={metric ? text.edit : newTitle}
+      form={form}
+      deleteRequest={metric && createMetricDeleteRequest(diary, metric)}
+    >
       <Card>
         <TextField {...name} label={strings.forms.name} autoFocus={!metric} />
-        {!metric && !isSideEffect && <ChipGroup {...kind} fill label={text.kind} options={METRIC_KINDS} getLabel={(option) => text.kinds[option]} />}
-        {kind.value === 'number' && <TextField {...unit} label={text.unit} autoCapitalize="none" autoCorrect={false} />}
+        {!metric && !isSideEffect && (
+          <ChipGroup
+            {...kind}
+            fill
+            label={text.kind}
+            options={METRIC_KINDS}
+            getLabel={(option) => text.kinds[option]}
+          />
+        )}
+        {kind.value === 'number' && (
+          <TextField {...unit} label={text.unit} autoCapitalize="none" autoCorrect={false} />
+        )}
       </Card>
       <Footnote>{text.kindNotes[kind.value]}</Footnote>
     </FormScreen>

@@ -30,7 +30,9 @@ export function MetricEntryScreen() {
     <PlusGate feature="customMetrics" isExempt={id !== undefined}>
       <RecordRoute collection="metricEntries">
         {(entry) => {
-          const metric = diary.metrics.find((candidate) => candidate.id === (entry?.metricId ?? metricId));
+          const metric = diary.metrics.find(
+            (candidate) => candidate.id === (entry?.metricId ?? metricId),
+          );
           return metric ? <MetricEntryForm metric={metric} entry={entry} /> : <RedirectHome />;
         }}
       </RecordRoute>
@@ -38,7 +40,13 @@ export function MetricEntryScreen() {
   );
 }
 
-function MetricEntryForm({ metric, entry }: { metric: CustomMetric; entry: MetricEntry | undefined }) {
+function MetricEntryForm({
+  metric,
+  entry,
+}: {
+  metric: CustomMetric;
+  entry: MetricEntry | undefined;
+}) {
   const { clock } = useRuntime().services;
   const { diary, now } = useInitialState();
   const { formatNumber } = useFormatter();
@@ -56,7 +64,9 @@ function MetricEntryForm({ metric, entry }: { metric: CustomMetric; entry: Metri
     },
     createSchema: () =>
       v.object({
-        value: isScale ? v.pipe(v.string(), v.transform(Number), severitySchema) : createNumberSchema(METRIC_VALUE_LIMITS.number),
+        value: isScale
+          ? v.pipe(v.string(), v.transform(Number), severitySchema)
+          : createNumberSchema(METRIC_VALUE_LIMITS.number),
         recordedAt: createPastInstantSchema(clock.getNow(), entry?.recordedAt),
         note: noteSchema,
       }),
@@ -71,13 +81,27 @@ function MetricEntryForm({ metric, entry }: { metric: CustomMetric; entry: Metri
   const note = useField(form, 'note');
 
   return (
-    <FormScreen title={metric.name} form={form} deleteRequest={entry && describeEntry(entry).deleteRequest}>
+    <FormScreen
+      title={metric.name}
+      form={form}
+      deleteRequest={entry && describeEntry(entry).deleteRequest}
+    >
       {!canEdit && <MetricsReadOnlyBanner />}
       {isScale ? (
-        <SeverityCard value={Number(value.value)} error={value.error} onChange={(severity) => value.onChange(String(severity))} />
+        <SeverityCard
+          value={Number(value.value)}
+          error={value.error}
+          onChange={(severity) => value.onChange(String(severity))}
+        />
       ) : (
         <Card>
-          <TextField {...value} label={text.value} unit={metric.unit} inputMode="decimal" autoFocus={!entry} />
+          <TextField
+            {...value}
+            label={text.value}
+            unit={metric.unit}
+            inputMode="decimal"
+            autoFocus={!entry}
+          />
         </Card>
       )}
       <ObservationFields time={recordedAt} shotId={shotId} note={note} />

@@ -22,7 +22,13 @@ export function MetricsHistory() {
   if (!metric) return null;
   return (
     <MetricHistory metric={metric}>
-      <ChipGroup label={text.metric} options={metrics.map(({ id }) => id)} getLabel={(id) => requireRecord(metrics, id).name} value={metric.id} onChange={setSelectedId} />
+      <ChipGroup
+        label={text.metric}
+        options={metrics.map(({ id }) => id)}
+        getLabel={(id) => requireRecord(metrics, id).name}
+        value={metric.id}
+        onChange={setSelectedId}
+      />
     </MetricHistory>
   );
 }
@@ -32,7 +38,10 @@ function MetricHistory({ metric, children }: { metric: CustomMetric; children: R
   const describeEntry = useMetricEntry(metric);
   const entries = useDiaryField('metricEntries').filter(({ metricId }) => metricId === metric.id);
   const { range, rangeChips } = useChartRange(entries[0]?.recordedAt);
-  const points = sliceByDateRange(entries, range, getRecordedAt).map(({ recordedAt, value }) => ({ instant: recordedAt, value }));
+  const points = sliceByDateRange(entries, range, getRecordedAt).map(({ recordedAt, value }) => ({
+    instant: recordedAt,
+    value,
+  }));
   const latest = entries.at(-1);
 
   return (
@@ -48,7 +57,12 @@ function MetricHistory({ metric, children }: { metric: CustomMetric; children: R
           {rangeChips}
         </ChartCard>
       ) : (
-        <EmptyHistory icon={SlidersHorizontalIcon} {...text.noEntries} logLabel={text.log(metric.name)} logHref={{ pathname: '/log/metric', params: { metricId: metric.id } }} />
+        <EmptyHistory
+          icon={SlidersHorizontalIcon}
+          {...text.noEntries}
+          logLabel={text.log(metric.name)}
+          logHref={{ pathname: '/log/metric', params: { metricId: metric.id } }}
+        />
       )}
     </EntryList>
   );

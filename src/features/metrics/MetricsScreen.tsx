@@ -19,7 +19,9 @@ export function MetricsScreen() {
   const diary = useDiary();
   const canEdit = useCanUseFeature('customMetrics');
   const { confirmAndDelete } = useActions();
-  const addButton = <Button icon={PlusIcon} label={text.add} onPress={() => router.navigate('/metrics/edit')} />;
+  const addButton = (
+    <Button icon={PlusIcon} label={text.add} onPress={() => router.navigate('/metrics/edit')} />
+  );
 
   return (
     // Existing metrics stay readable and deletable after Plus ends.
@@ -27,7 +29,9 @@ export function MetricsScreen() {
       <Screen title={text.title} exit="back">
         {!canEdit && <MetricsReadOnlyBanner />}
         {diary.metrics.length === 0 ? (
-          <EmptyState icon={SlidersHorizontalIcon} {...text.empty}>{addButton}</EmptyState>
+          <EmptyState icon={SlidersHorizontalIcon} {...text.empty}>
+            {addButton}
+          </EmptyState>
         ) : (
           <>
             <ListCard>
@@ -37,8 +41,21 @@ export function MetricsScreen() {
                   icon={SlidersHorizontalIcon}
                   title={metric.name}
                   subtitle={text.describe(metric)}
-                  onPress={canEdit ? () => router.navigate({ pathname: '/metrics/edit', params: { id: metric.id } }) : undefined}
-                  trailing={canEdit ? undefined : <IconButton icon={TrashIcon} label={text.deleteLabel(metric.name)} onPress={() => confirmAndDelete(createMetricDeleteRequest(diary, metric))} />}
+                  onPress={
+                    canEdit
+                      ? () =>
+                          router.navigate({ pathname: '/metrics/edit', params: { id: metric.id } })
+                      : undefined
+                  }
+                  trailing={
+                    canEdit ? undefined : (
+                      <IconButton
+                        icon={TrashIcon}
+                        label={text.deleteLabel(metric.name)}
+                        onPress={() => confirmAndDelete(createMetricDeleteRequest(diary, metric))}
+                      />
+                    )
+                  }
                 />
               ))}
             </ListCard>
@@ -52,5 +69,12 @@ export function MetricsScreen() {
 
 export function MetricsReadOnlyBanner() {
   const actions = [{ label: strings.common.seePlus, onPress: () => openPaywall('customMetrics') }];
-  return <Banner icon={LockIcon} title={strings.medications.readOnly} message={text.readOnlyMessage} actions={actions} />;
+  return (
+    <Banner
+      icon={LockIcon}
+      title={strings.medications.readOnly}
+      message={text.readOnlyMessage}
+      actions={actions}
+    />
+  );
 }

@@ -7,7 +7,9 @@ export function createMetricDeleteRequest(diary: Diary, { id, name }: CustomMetr
   return {
     command: deleteMetric(id),
     question: strings.medications.deleteQuestion(name),
-    detail: strings.medications.deleteDetail(diary.metricEntries.filter(({ metricId }) => metricId === id).length),
+    detail: strings.medications.deleteDetail(
+      diary.metricEntries.filter(({ metricId }) => metricId === id).length,
+    ),
     confirmation: strings.medications.deletedMessage(name),
   };
 }

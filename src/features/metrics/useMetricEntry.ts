@@ -6,8 +6,14 @@ import type { Formatter } from '@/i18n/formatter';
 import { strings } from '@/i18n/strings';
 import { createEntryView, type EntryView } from '../history/entryView';
 
-export function formatMetricValue({ kind, unit }: CustomMetric, value: number, formatter: Formatter): string {
-  return kind === 'scale1to5' ? strings.sideEffects.outOfFive(value) : `${formatter.formatNumber(value)} ${unit}`.trim();
+export function formatMetricValue(
+  { kind, unit }: CustomMetric,
+  value: number,
+  formatter: Formatter,
+): string {
+  return kind === 'scale1to5'
+    ? strings.sideEffects.outOfFive(value)
+    : `${formatter.formatNumber(value)} ${unit}`.trim();
 }
 
 export function useMetricEntry(metric: CustomMetric): (entry: MetricEntry) => EntryView {

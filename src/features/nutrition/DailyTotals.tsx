@@ -31,17 +31,30 @@ export function DailyTotals({ date }: { date: LocalDate }) {
       <Row wrap gap="md">
         {NUTRIENTS.map((nutrient) => (
           <View key={nutrient} accessible style={styles.total}>
-            <Text variant="heading">{text.nutrients[nutrient].amount(formatNumber(totals[nutrient]))}</Text>
+            <Text variant="heading">
+              {text.nutrients[nutrient].amount(formatNumber(totals[nutrient]))}
+            </Text>
             <Text variant="caption">{text.nutrients[nutrient].caption}</Text>
           </View>
         ))}
       </Row>
       <Row wrap>
         <Cell minWidth={120}>
-          <Button compact variant="tinted" label={text.log} onPress={() => router.navigate({ pathname: '/log/nutrition', params: { date } })} />
+          <Button
+            compact
+            variant="tinted"
+            label={text.log}
+            onPress={() => router.navigate({ pathname: '/log/nutrition', params: { date } })}
+          />
         </Cell>
         <Cell minWidth={146}>
-          <Button compact variant="tinted" icon={GlassWaterIcon} label={text.glassOfWater} onPress={() => runCommand(createGlassOfWaterRequest(date))} />
+          <Button
+            compact
+            variant="tinted"
+            icon={GlassWaterIcon}
+            label={text.glassOfWater}
+            onPress={() => runCommand(createGlassOfWaterRequest(date))}
+          />
         </Cell>
       </Row>
     </>

@@ -34,7 +34,9 @@ export function NutritionHistory() {
 
   return (
     <EntryList
-      records={pastDate === null ? entries : entries.slice(0, countEntriesThrough(entries, pastDate))}
+      records={
+        pastDate === null ? entries : entries.slice(0, countEntriesThrough(entries, pastDate))
+      }
       getInstant={(entry) => getNoon(entry.date)}
       describeEntry={describeEntry}
       sectionBy="day"
@@ -42,11 +44,26 @@ export function NutritionHistory() {
     >
       <Card>
         <Row>
-          <IconButton icon={ChevronLeftIcon} label={text.previousDay} onPress={() => selectDate(addCalendarDays(date, -1))} />
+          <IconButton
+            icon={ChevronLeftIcon}
+            label={text.previousDay}
+            onPress={() => selectDate(addCalendarDays(date, -1))}
+          />
           <Cell>
-            <DateField isLabelHidden label={text.day} lastDate={today} value={date} onChange={selectDate} />
+            <DateField
+              isLabelHidden
+              label={text.day}
+              lastDate={today}
+              value={date}
+              onChange={selectDate}
+            />
           </Cell>
-          <IconButton icon={ChevronRightIcon} label={text.nextDay} disabled={pastDate === null} onPress={() => selectDate(addCalendarDays(date, 1))} />
+          <IconButton
+            icon={ChevronRightIcon}
+            label={text.nextDay}
+            disabled={pastDate === null}
+            onPress={() => selectDate(addCalendarDays(date, 1))}
+          />
         </Row>
         <DailyTotals date={date} />
       </Card>

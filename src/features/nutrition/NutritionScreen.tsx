@@ -24,13 +24,21 @@ type NutritionValues = Record<Nutrient, string> & { date: LocalDate };
 
 export function NutritionScreen() {
   if (!useDiaryField('settings').nutritionEnabled) return <RedirectHome />;
-  return <RecordRoute collection="nutrition">{(entry) => <NutritionForm entry={entry} />}</RecordRoute>;
+  return (
+    <RecordRoute collection="nutrition">{(entry) => <NutritionForm entry={entry} />}</RecordRoute>
+  );
 }
 
 function createNutritionSchema() {
   return v.pipe(
     v.object(mapNutrients((nutrient) => createOptionalNumberSchema(NUTRIENT_LIMITS[nutrient]))),
-    v.forward(v.check((amounts) => NUTRIENTS.some((nutrient) => amounts[nutrient] !== null), text.amountRequired), ['calories']),
+    v.forward(
+      v.check(
+        (amounts) => NUTRIENTS.some((nutrient) => amounts[nutrient] !== null),
+        text.amountRequired,
+      ),
+      ['calories'],
+    ),
   );
 }
 
@@ -45,7 +53,10 @@ function NutritionForm({ entry }: { entry: NutritionEntry | undefined }) {
   });
 
   const form = useEntryForm({
-    defaultValues: { ...amountTexts, date: entry?.date ?? (isLocalDate(linkedDate) ? linkedDate : today) },
+    defaultValues: {
+      ...amountTexts,
+      date: entry?.date ?? (isLocalDate(linkedDate) ? linkedDate : today),
+    },
     createSchema: createNutritionSchema,
     buildRequest: (amounts, { date }) => ({
       command: saveNutrition({ ...amounts, id: entry?.id, date }),
@@ -55,10 +66,16 @@ function NutritionForm({ entry }: { entry: NutritionEntry | undefined }) {
   const date = useField(form, 'date');
 
   return (
-    <FormScreen title={entry ? text.edit : text.log} form={form} deleteRequest={entry && describeEntry(entry).deleteRequest}>
+    <FormScreen
+      title={entry ? text.edit : text.log}
+      form={form}
+      deleteRequest={entry && describeEntry(entry).deleteRequest}
+    >
       <Card>
         <Row wrap gap="md" align="flex-start">
-          {NUTRIENTS.map((nutrient) => <NutrientField key={nutrient} form={form} nutrient={nutrient} />)}
+          {NUTRIENTS.map((nutrient) => (
+            <NutrientField key={nutrient} form={form} nutrient={nutrient} />
+          ))}
         </Row>
         <DateField {...date} label={strings.common.date} lastDate={today} />
       </Card>
@@ -67,13 +84,24 @@ function NutritionForm({ entry }: { entry: NutritionEntry | undefined }) {
   );
 }
 
-function NutrientField({ form, nutrient }: { form: EntryForm<NutritionValues>; nutrient: Nutrient }) {
+function NutrientField({
+  form,
+  nutrient,
+}: {
+  form: EntryForm<NutritionValues>;
+  nutrient: Nutrient;
+}) {
   // The "at least one amount" error stands on the calories field, and any field can clear it.
   const field = useField(form, nutrient, ['calories']);
   const { label, unit } = text.nutrients[nutrient];
   return (
     <Cell minWidth={120}>
-      <TextField {...field} label={label} unit={unit} inputMode={NUTRIENT_LIMITS[nutrient].fractionDigits > 0 ? 'decimal' : 'numeric'} />
+      <TextField
+        {...field}
+        label={label}
+        unit={unit}
+        inputMode={NUTRIENT_LIMITS[nutrient].fractionDigits > 0 ? 'decimal' : 'numeric'}
+      />
     </Cell>
   );
 }

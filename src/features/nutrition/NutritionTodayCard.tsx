@@ -13,7 +13,11 @@ export function NutritionTodayCard() {
   const today = useToday();
   return (
     <Card>
-      <Pressable role="link" onPress={() => openHistoryTab('nutrition')} style={({ pressed }) => [styles.heading, pressed && styles.pressed]}>
+      <Pressable
+        role="link"
+        onPress={() => openHistoryTab('nutrition')}
+        style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
+      >
         <Text variant="heading">{strings.nutrition.today}</Text>
         <Icon icon={ChevronRightIcon} color="quietText" />
       </Pressable>
@@ -23,6 +27,12 @@ export function NutritionTodayCard() {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: MIN_TARGET_SIZE, marginVertical: -10, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  heading: {
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: -10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   pressed: { opacity: 0.6 },
 });

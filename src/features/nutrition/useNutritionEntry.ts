@@ -8,7 +8,10 @@ import { joinDetails } from '@/i18n/text';
 import { createEntryView, type EntryView } from '../history/entryView';
 
 /** ["420 kcal", "31.5 g protein"], without the amounts that were left empty. */
-export function describeAmounts(amounts: Partial<NutrientAmounts>, { formatNumber }: Formatter): string[] {
+export function describeAmounts(
+  amounts: Partial<NutrientAmounts>,
+  { formatNumber }: Formatter,
+): string[] {
   return NUTRIENTS.flatMap((nutrient) => {
     const value = amounts[nutrient] ?? null;
     const { amount, caption } = strings.nutrition.nutrients[nutrient];

@@ -14,9 +14,15 @@ import { HealthBanner } from '../weight/HealthBanner';
 const text = strings.onboarding;
 
 export function SetupScreen() {
-  const { form, height } = useHeightForm(completeOnboarding, () => router.navigate('/medication/new'));
+  const { form, height } = useHeightForm(completeOnboarding, () =>
+    router.navigate('/medication/new'),
+  );
   return (
-    <Screen title={text.setupTitle} subtitle={text.setupSubtitle} footer={<SubmitButton form={form} label={text.continue} />}>
+    <Screen
+      title={text.setupTitle}
+      subtitle={text.setupSubtitle}
+      footer={<SubmitButton form={form} label={text.continue} />}
+    >
       <UnitsAndHeightCard {...height} />
       <ListCard>
         <NotificationsRow />
@@ -24,7 +30,12 @@ export function SetupScreen() {
         <NutritionRow />
       </ListCard>
       <HealthBanner />
-      <Button variant="tinted" icon={DownloadIcon} label={text.restore} onPress={() => router.navigate('/settings/import')} />
+      <Button
+        variant="tinted"
+        icon={DownloadIcon}
+        label={text.restore}
+        onPress={() => router.navigate('/settings/import')}
+      />
     </Screen>
   );
 }

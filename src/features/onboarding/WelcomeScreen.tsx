@@ -21,14 +21,20 @@ export function WelcomeScreen() {
   const { unitSystem } = useFormatter().locale;
 
   async function acceptDisclaimer() {
-    const isSaved = await runCommand({ command: updatePreferences({ disclaimerAccepted: true, unitSystem }) });
+    const isSaved = await runCommand({
+      command: updatePreferences({ disclaimerAccepted: true, unitSystem }),
+    });
     if (isSaved) router.navigate('/onboarding/setup');
   }
 
   return (
     <Screen
       hasGradient
-      emblem={<View style={styles.emblem}><Mark size={72} /></View>}
+      emblem={
+        <View style={styles.emblem}>
+          <Mark size={72} />
+        </View>
+      }
       title={strings.common.appName}
       subtitle={text.tagline}
       footer={<Button label={text.accept} onPress={acceptDisclaimer} />}

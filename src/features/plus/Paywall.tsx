@@ -1,6 +1,15 @@
 import type { PlusFeature } from '@/core/tiers';
 import { Card } from '@/design/Card';
-import { FileTextIcon, LayoutGridIcon, PersonStandingIcon, SlidersHorizontalIcon, SparklesIcon, SyringeIcon, TargetIcon, WatchIcon } from '@/design/icons';
+import {
+  FileTextIcon,
+  LayoutGridIcon,
+  PersonStandingIcon,
+  SlidersHorizontalIcon,
+  SparklesIcon,
+  SyringeIcon,
+  TargetIcon,
+  WatchIcon,
+} from '@/design/icons';
 import { Column } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Screen } from '@/design/Screen';
@@ -12,7 +21,12 @@ const text = strings.plus;
 
 export function Paywall({ feature }: { feature: PlusFeature | undefined }) {
   return (
-    <Screen hasGradient title={text.title} subtitle={feature ? text.featurePitches[feature] : text.pitch} exit="close">
+    <Screen
+      hasGradient
+      title={text.title}
+      subtitle={feature ? text.featurePitches[feature] : text.pitch}
+      exit="close"
+    >
       <BenefitsCard />
       <PurchasePanel />
     </Screen>

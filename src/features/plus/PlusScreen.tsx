@@ -23,7 +23,12 @@ export function PlusScreen() {
 
   if (!isActive || feature) return <Paywall feature={feature} />;
   return (
-    <Screen hasGradient title={strings.plus.title} subtitle={joinDetails(title, subtitle)} exit="close">
+    <Screen
+      hasGradient
+      title={strings.plus.title}
+      subtitle={joinDetails(title, subtitle)}
+      exit="close"
+    >
       <BenefitsCard />
       <Footnote>{strings.plus.manageNote}</Footnote>
       <LegalLinks />

@@ -13,16 +13,27 @@ import { useStoreRequests } from './useStoreRequests';
 
 const text = strings.plus;
 
-export function usePlusStatus(): { isActive: boolean; title: string; subtitle: string | undefined } {
+export function usePlusStatus(): {
+  isActive: boolean;
+  title: string;
+  subtitle: string | undefined;
+} {
   const { formatDay } = useFormatter();
   const today = useToday();
   const { plusExpiresAt } = useDiaryField('settings');
   const { plusIsTrial } = useDiaryField('device');
   const isActive = useDiaryState(({ diary, now }) => isPlusActive(diary.settings, now));
-  const expiryDay = plusExpiresAt === null ? undefined : formatDay(toLocalDate(plusExpiresAt), today);
+  const expiryDay =
+    plusExpiresAt === null ? undefined : formatDay(toLocalDate(plusExpiresAt), today);
 
-  if (!isActive) return { isActive, title: text.title, subtitle: expiryDay ? text.ended(expiryDay) : text.teaser };
-  if (plusIsTrial) return { isActive, title: text.trialTitle, subtitle: expiryDay && text.ends(expiryDay) };
+  if (!isActive)
+    return {
+      isActive,
+      title: text.title,
+      subtitle: expiryDay ? text.ended(expiryDay) : text.teaser,
+    };
+  if (plusIsTrial)
+    return { isActive, title: text.trialTitle, subtitle: expiryDay && text.ends(expiryDay) };
   return { isActive, title: text.activeTitle, subtitle: expiryDay && text.paidUntil(expiryDay) };
 }
 
@@ -34,7 +45,12 @@ export function PlusStatusCard() {
   return (
     <>
       <ListCard>
-        <ListRow icon={SparklesIcon} title={title} subtitle={subtitle} onPress={() => router.navigate('/plus')} />
+        <ListRow
+          icon={SparklesIcon}
+          title={title}
+          subtitle={subtitle}
+          onPress={() => router.navigate('/plus')}
+        />
         <ListRow
           icon={RepeatIcon}
           title={text.restore}

@@ -24,12 +24,30 @@ export function PurchasePanel() {
     <Column gap="sm" style={styles.panel}>
       <StoreNoticeBanner notice={notice ?? offerNotice} />
       {isWaiting && <ActivityIndicator aria-label={text.waiting} color={colors.accent} />}
-      {hasOffer && <Text variant="caption" align="center">{offersTrial ? text.trialTerms(offer) : text.paidTerms(offer)}</Text>}
-      {offer === 'unreachable' && <Button label={strings.common.tryAgain} disabled={isWaiting} onPress={reloadOffer} />}
-      {offerNotice === null && (
-        <Button label={offersTrial ? text.startTrial : text.subscribe} disabled={isWaiting} onPress={offersTrial ? startTrial : purchasePlus} />
+      {hasOffer && (
+        <Text variant="caption" align="center">
+          {offersTrial ? text.trialTerms(offer) : text.paidTerms(offer)}
+        </Text>
       )}
-      {offer !== 'unavailable' && <Button compact variant="tinted" label={text.restore} disabled={isWaiting} onPress={restorePurchases} />}
+      {offer === 'unreachable' && (
+        <Button label={strings.common.tryAgain} disabled={isWaiting} onPress={reloadOffer} />
+      )}
+      {offerNotice === null && (
+        <Button
+          label={offersTrial ? text.startTrial : text.subscribe}
+          disabled={isWaiting}
+          onPress={offersTrial ? startTrial : purchasePlus}
+        />
+      )}
+      {offer !== 'unavailable' && (
+        <Button
+          compact
+          variant="tinted"
+          label={text.restore}
+          disabled={isWaiting}
+          onPress={restorePurchases}
+        />
+      )}
       <LegalLinks />
     </Column>
   );

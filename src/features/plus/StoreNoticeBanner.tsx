@@ -7,5 +7,7 @@ import type { StoreNotice } from './useStoreRequests';
 export function StoreNoticeBanner({ notice }: { notice: StoreNotice | null }) {
   const content = notice === null ? undefined : strings.plus.notices[notice];
   useAnnouncement(content?.title);
-  return content ? <Banner icon={InfoIcon} tone={notice === 'restored' ? 'accent' : 'notice'} {...content} /> : null;
+  return content ? (
+    <Banner icon={InfoIcon} tone={notice === 'restored' ? 'accent' : 'notice'} {...content} />
+  ) : null;
 }

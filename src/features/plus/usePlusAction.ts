@@ -10,7 +10,8 @@ export function openPaywall(feature: PlusFeature): void {
 export function usePlusAction(feature: PlusFeature): (action: () => void) => void {
   const { store, services } = useRuntime();
   const navigation = useNavigation();
-  const isUnlocked = () => canUseFeature(feature, store.getState().diary.settings, services.clock.getNow());
+  const isUnlocked = () =>
+    canUseFeature(feature, store.getState().diary.settings, services.clock.getNow());
 
   return (action) => {
     if (isUnlocked()) return action();

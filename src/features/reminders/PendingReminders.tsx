@@ -15,11 +15,19 @@ export function PendingReminders({ medication }: { medication: Medication }) {
 
   function describeReminder({ fireAt, snoozeCount }: ReminderRecord): string {
     const dayCount = countDaysBetween(toLocalDate(now), toLocalDate(fireAt));
-    const day = dayCount === 0 ? text.today : formatter.formatInstant(fireAt, dayCount < DAYS_PER_WEEK ? 'shortWeekday' : 'day');
+    const day =
+      dayCount === 0
+        ? text.today
+        : formatter.formatInstant(fireAt, dayCount < DAYS_PER_WEEK ? 'shortWeekday' : 'day');
     const time = `${day} ${formatter.formatTime(fireAt)}`;
     return snoozeCount > 0 ? text.snoozedUntil(time) : time;
   }
 
-  if (reminders.length > 0) return <IconCaption icon={BellIcon}>{text.pending(reminders.map(describeReminder))}</IconCaption>;
-  return medication.leadTimes.length === 0 ? <IconCaption icon={BellOffIcon}>{text.off}</IconCaption> : null;
+  if (reminders.length > 0)
+    return (
+      <IconCaption icon={BellIcon}>{text.pending(reminders.map(describeReminder))}</IconCaption>
+    );
+  return medication.leadTimes.length === 0 ? (
+    <IconCaption icon={BellOffIcon}>{text.off}</IconCaption>
+  ) : null;
 }

@@ -16,7 +16,9 @@ export function RemindersScreen() {
   return (
     <Screen title={strings.settings.reminders} exit="back">
       <ReminderBanner />
-      {medications.map((medication) => <MedicationReminders key={medication.id} medication={medication} />)}
+      {medications.map((medication) => (
+        <MedicationReminders key={medication.id} medication={medication} />
+      ))}
       <ListCard>
         <NotificationsRow />
         <MedicationNamesRow />
@@ -29,10 +31,15 @@ export function RemindersScreen() {
 function MedicationReminders({ medication }: { medication: Medication }) {
   const { runCommand } = useActions();
   const isReadOnly = useReadOnlyReason(medication) !== null;
-  const saveLeadTimes = (leadTimes: readonly LeadTime[]) => runCommand({ command: updateMedication(medication.id, { ...medication, leadTimes }) });
+  const saveLeadTimes = (leadTimes: readonly LeadTime[]) =>
+    runCommand({ command: updateMedication(medication.id, { ...medication, leadTimes }) });
   return (
     <Card title={medication.name}>
-      {isReadOnly ? <ReadOnlyBanner medication={medication} /> : <LeadTimeChips value={medication.leadTimes} onChange={saveLeadTimes} />}
+      {isReadOnly ? (
+        <ReadOnlyBanner medication={medication} />
+      ) : (
+        <LeadTimeChips value={medication.leadTimes} onChange={saveLeadTimes} />
+      )}
       <PendingReminders medication={medication} />
     </Card>
   );

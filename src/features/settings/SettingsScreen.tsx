@@ -2,8 +2,17 @@ import { router } from 'expo-router';
 import { toLocalDate } from '@/core/calendar';
 import { Footnote, ListCard, SectionHeading } from '@/design/Card';
 import {
-  BellIcon, DownloadIcon, InfoIcon, LayoutGridIcon, RulerIcon, ScrollTextIcon, ShareIcon, ShieldIcon,
-  SlidersHorizontalIcon, TrashIcon, WatchIcon,
+  BellIcon,
+  DownloadIcon,
+  InfoIcon,
+  LayoutGridIcon,
+  RulerIcon,
+  ScrollTextIcon,
+  ShareIcon,
+  ShieldIcon,
+  SlidersHorizontalIcon,
+  TrashIcon,
+  WatchIcon,
 } from '@/design/icons';
 import { ListRow, type ListRowContent } from '@/design/ListRow';
 import { Screen } from '@/design/Screen';
@@ -27,15 +36,26 @@ export function SettingsScreen() {
   const { lastExportedAt } = useDiaryField('device');
   const formatter = useFormatter();
   const today = useToday();
-  const unitsDetail = joinDetails(text.unitSystems[unitSystem], heightCm !== null && formatter.formatHeight(heightCm, unitSystem));
-  const exportDetail = lastExportedAt === null ? text.neverExported : text.lastExported(formatter.formatDate(toLocalDate(lastExportedAt), today));
+  const unitsDetail = joinDetails(
+    text.unitSystems[unitSystem],
+    heightCm !== null && formatter.formatHeight(heightCm, unitSystem),
+  );
+  const exportDetail =
+    lastExportedAt === null
+      ? text.neverExported
+      : text.lastExported(formatter.formatDate(toLocalDate(lastExportedAt), today));
 
   return (
     <Screen title={strings.shell.tabs.settings}>
       <PlusStatusCard />
       <SectionHeading title={text.logSection} />
       <ListCard>
-        <LinkRow href="/settings/units" icon={RulerIcon} title={text.unitsAndHeight} subtitle={unitsDetail} />
+        <LinkRow
+          href="/settings/units"
+          icon={RulerIcon}
+          title={text.unitsAndHeight}
+          subtitle={unitsDetail}
+        />
         <LinkRow href="/settings/reminders" icon={BellIcon} title={text.reminders} />
         <HealthSyncRow />
         <NutritionRow />
@@ -44,13 +64,20 @@ export function SettingsScreen() {
       <SectionHeading title={text.plusSection} />
       <ListCard>
         <LinkRow href="/settings/widgets" icon={LayoutGridIcon} title={strings.widgets.title} />
-        {platform === 'ios' && <LinkRow href="/settings/watch" icon={WatchIcon} title={strings.watch.title} />}
+        {platform === 'ios' && (
+          <LinkRow href="/settings/watch" icon={WatchIcon} title={strings.watch.title} />
+        )}
         <LinkRow href="/metrics" icon={SlidersHorizontalIcon} title={strings.metrics.title} />
         <MaintenanceRow />
       </ListCard>
       <SectionHeading title={text.dataSection} />
       <ListCard>
-        <LinkRow href="/settings/export" icon={ShareIcon} title={text.export} subtitle={exportDetail} />
+        <LinkRow
+          href="/settings/export"
+          icon={ShareIcon}
+          title={text.export}
+          subtitle={exportDetail}
+        />
         <LinkRow href="/settings/import" icon={DownloadIcon} title={text.import} />
         <LinkRow href="/settings/delete" icon={TrashIcon} tone="notice" title={text.deleteAll} />
       </ListCard>

@@ -9,25 +9,50 @@ import { useWeightBand } from '../weight/useWeightBand';
 
 const text = strings.settings;
 
-function PreferenceRow({ name, ...content }: ListRowContent & { name: 'nutritionEnabled' | 'showMedicationNames' }) {
+function PreferenceRow({
+  name,
+  ...content
+}: ListRowContent & { name: 'nutritionEnabled' | 'showMedicationNames' }) {
   const { runCommand } = useActions();
   const value = useDiaryField('settings')[name];
-  return <SwitchRow {...content} value={value} onChange={(isOn) => runCommand({ command: updatePreferences({ [name]: isOn }) })} />;
+  return (
+    <SwitchRow
+      {...content}
+      value={value}
+      onChange={(isOn) => runCommand({ command: updatePreferences({ [name]: isOn }) })}
+    />
+  );
 }
 
 export function NutritionRow() {
-  return <PreferenceRow name="nutritionEnabled" icon={SaladIcon} title={strings.nutrition.title} subtitle={text.nutritionDetail} />;
+  return (
+    <PreferenceRow
+      name="nutritionEnabled"
+      icon={SaladIcon}
+      title={strings.nutrition.title}
+      subtitle={text.nutritionDetail}
+    />
+  );
 }
 
 export function MedicationNamesRow() {
   const { platform } = useRuntime().services.device;
-  return <PreferenceRow name="showMedicationNames" icon={LockIcon} title={text.showNames} subtitle={text.showNamesDetail[platform]} />;
+  return (
+    <PreferenceRow
+      name="showMedicationNames"
+      icon={LockIcon}
+      title={text.showNames}
+      subtitle={text.showNamesDetail[platform]}
+    />
+  );
 }
 
 export function NotificationsRow() {
   const { services, requestReminderPermission } = useRuntime();
   const { runAction } = useActions();
-  const permission = useDiaryState((state) => state.reminderPermission?.notifications ?? 'undetermined');
+  const permission = useDiaryState(
+    (state) => state.reminderPermission?.notifications ?? 'undetermined',
+  );
   return (
     <SwitchRow
       icon={BellIcon}
@@ -35,7 +60,13 @@ export function NotificationsRow() {
       subtitle={text.notificationStates[permission]}
       value={permission === 'granted'}
       // Once the prompt is answered, only the system's settings can change the permission.
-      onChange={() => runAction(permission === 'undetermined' ? requestReminderPermission : () => services.reminders.openNotificationSettings())}
+      onChange={() =>
+        runAction(
+          permission === 'undetermined'
+            ? requestReminderPermission
+            : () => services.reminders.openNotificationSettings(),
+        )
+      }
     />
   );
 }
@@ -53,7 +84,15 @@ export function HealthSyncRow() {
   }
 
   const subtitle = text.healthSyncDetail(strings.terms.healthStore[services.device.platform]);
-  return <SwitchRow icon={HeartIcon} title={text.healthSync} subtitle={subtitle} value={healthSync} onChange={changeHealthSync} />;
+  return (
+    <SwitchRow
+      icon={HeartIcon}
+      title={text.healthSync}
+      subtitle={subtitle}
+      value={healthSync}
+      onChange={changeHealthSync}
+    />
+  );
 }
 
 export function MaintenanceRow() {
@@ -65,7 +104,11 @@ export function MaintenanceRow() {
       title={strings.weight.maintenanceMode}
       subtitle={band?.label}
       value={band !== null}
-      onChange={(isOn) => (isOn ? router.navigate('/settings/maintenance') : runCommand({ command: disableMaintenanceMode() }))}
+      onChange={(isOn) =>
+        isOn
+          ? router.navigate('/settings/maintenance')
+          : runCommand({ command: disableMaintenanceMode() })
+      }
     />
   );
 }

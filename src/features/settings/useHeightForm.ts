@@ -6,13 +6,19 @@ import { useEntryForm, useField } from '../shared/useEntryForm';
 import { createHeightInput, createHeightSchema } from './heightInput';
 
 /** The units and height form of both onboarding and Settings. */
-export function useHeightForm(createCommand: (preferences: Partial<Preferences>) => Command, onSaved?: () => void) {
+export function useHeightForm(
+  createCommand: (preferences: Partial<Preferences>) => Command,
+  onSaved?: () => void,
+) {
   const settings = useDiaryField('settings');
   const formatter = useFormatter();
   const form = useEntryForm({
     defaultValues: { height: createHeightInput(settings.heightCm, settings.unitSystem, formatter) },
-    createSchema: ({ height }) => v.object({ height: createHeightSchema(height.unitSystem, formatter) }),
-    buildRequest: (parsed, { height }) => ({ command: createCommand({ heightCm: parsed.height, unitSystem: height.unitSystem }) }),
+    createSchema: ({ height }) =>
+      v.object({ height: createHeightSchema(height.unitSystem, formatter) }),
+    buildRequest: (parsed, { height }) => ({
+      command: createCommand({ heightCm: parsed.height, unitSystem: height.unitSystem }),
+    }),
     onSaved,
   });
   return { form, height: useField(form, 'height') };

@@ -17,9 +17,20 @@ interface FormScreenProps {
 
 export function FormScreen({ title, form, deleteRequest, children }: FormScreenProps) {
   return (
-    <Screen title={title} exit="close" footer={<SubmitButton form={form} label={strings.common.save} />}>
+    <Screen
+      title={title}
+      exit="close"
+      footer={<SubmitButton form={form} label={strings.common.save} />}
+    >
       {children}
-      {deleteRequest && <Button variant="danger" icon={TrashIcon} label={strings.common.delete} onPress={() => form.deleteEntry(deleteRequest)} />}
+      {deleteRequest && (
+        <Button
+          variant="danger"
+          icon={TrashIcon}
+          label={strings.common.delete}
+          onPress={() => form.deleteEntry(deleteRequest)}
+        />
+      )}
     </Screen>
   );
 }
@@ -27,7 +38,9 @@ export function FormScreen({ title, form, deleteRequest, children }: FormScreenP
 export function SubmitButton({ form, label }: { form: FormActions; label: string }) {
   return (
     <>
-      {form.saveError !== undefined && <Banner tone="danger" title={strings.errors.notSavedTitle} message={form.saveError} />}
+      {form.saveError !== undefined && (
+        <Banner tone="danger" title={strings.errors.notSavedTitle} message={form.saveError} />
+      )}
       <Button label={label} onPress={form.submitForm} />
     </>
   );

@@ -8,17 +8,30 @@ import type { FieldProps } from './useEntryForm';
 
 /** One row until it is tapped or has text, so that it does not lengthen the usual form. */
 export function NoteField(field: FieldProps<string>) {
-  const [display, setDisplay] = useState<'collapsed' | 'prefilled' | 'opened'>(field.value === '' ? 'collapsed' : 'prefilled');
+  const [display, setDisplay] = useState<'collapsed' | 'prefilled' | 'opened'>(
+    field.value === '' ? 'collapsed' : 'prefilled',
+  );
   if (display === 'collapsed') {
     return (
       <ListCard>
-        <ListRow compact icon={PencilIcon} title={strings.common.addNote} trailing={null} onPress={() => setDisplay('opened')} />
+        <ListRow
+          compact
+          icon={PencilIcon}
+          title={strings.common.addNote}
+          trailing={null}
+          onPress={() => setDisplay('opened')}
+        />
       </ListCard>
     );
   }
   return (
     <Card>
-      <TextField {...field} label={strings.common.note} multiline autoFocus={display === 'opened'} />
+      <TextField
+        {...field}
+        label={strings.common.note}
+        multiline
+        autoFocus={display === 'opened'}
+      />
     </Card>
   );
 }

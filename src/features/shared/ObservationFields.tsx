@@ -43,7 +43,8 @@ export function ObservationFields({ time, shotId, note }: ObservationFieldsProps
   function changeTime(instant: Instant) {
     time.onChange(instant);
     // A link to the latest shot follows the time, and no link may point to a later shot.
-    const mustRelink = linkedShot && (linkedShot === precedingShots[0] || linkedShot.takenAt > instant);
+    const mustRelink =
+      linkedShot && (linkedShot === precedingShots[0] || linkedShot.takenAt > instant);
     if (mustRelink) shotId.onChange(getPrecedingShots(shots, instant)[0]?.id ?? null);
   }
 
@@ -51,7 +52,10 @@ export function ObservationFields({ time, shotId, note }: ObservationFieldsProps
     const shotChoices = precedingShots.map((shot) => ({
       value: shot.id,
       label: formatter.formatRelativeDateTime(shot.takenAt, today),
-      detail: joinDetails(requireRecord(medications, shot.medicationId).name, formatter.formatDose(shot.dose)),
+      detail: joinDetails(
+        requireRecord(medications, shot.medicationId).name,
+        formatter.formatDose(shot.dose),
+      ),
       isSelected: shot === linkedShot,
     }));
     const choices = [...shotChoices, { value: null, label: text.noLink, isSelected: !linkedShot }];
@@ -60,14 +64,19 @@ export function ObservationFields({ time, shotId, note }: ObservationFieldsProps
   }
 
   const linkLabel = linkedShot
-    ? text.afterShot(requireRecord(medications, linkedShot.medicationId).route, formatter.formatDay(toLocalDate(linkedShot.takenAt), today))
+    ? text.afterShot(
+        requireRecord(medications, linkedShot.medicationId).route,
+        formatter.formatDay(toLocalDate(linkedShot.takenAt), today),
+      )
     : text.link(mainRoute);
 
   return (
     <>
       <Card>
         <DateTimeField {...time} onChange={changeTime} />
-        {(linkedShot ?? precedingShots[0]) && <ListRow compact icon={LinkIcon} title={linkLabel} onPress={chooseShot} />}
+        {(linkedShot ?? precedingShots[0]) && (
+          <ListRow compact icon={LinkIcon} title={linkLabel} onPress={chooseShot} />
+        )}
       </Card>
       <NoteField {...note} />
     </>

@@ -12,7 +12,10 @@ interface RecordRouteProps<Name extends CollectionName> {
 }
 
 /** Resolves a form route's `id` parameter. An unknown id leads to Home. */
-export function RecordRoute<Name extends CollectionName>({ collection, children }: RecordRouteProps<Name>) {
+export function RecordRoute<Name extends CollectionName>({
+  collection,
+  children,
+}: RecordRouteProps<Name>) {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { diary } = useInitialState();
   if (id === undefined) return children(undefined);

@@ -1,6 +1,14 @@
 import { createContext, createElement, use, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { getNoon, toInstant, toLocalDate, toTimeOfDay, type Instant, type LocalDate, type TimeOfDay } from '@/core/calendar';
+import {
+  getNoon,
+  toInstant,
+  toLocalDate,
+  toTimeOfDay,
+  type Instant,
+  type LocalDate,
+  type TimeOfDay,
+} from '@/core/calendar';
 import { PickerField } from '@/design/fields';
 import { CalendarIcon, ClockIcon } from '@/design/icons';
 import { useFormatter, useToday } from '@/diary/hooks';
@@ -19,7 +27,16 @@ interface InstantFieldProps extends FieldProps<Instant>, Pick<DatePickerProps, '
   readonly text: string;
 }
 
-function InstantField({ label, isLabelHidden, text, value, onChange, error, mode, maximum }: InstantFieldProps) {
+function InstantField({
+  label,
+  isLabelHidden,
+  text,
+  value,
+  onChange,
+  error,
+  mode,
+  maximum,
+}: InstantFieldProps) {
   const datePicker = use(DatePickerContext);
   const [isOpen, setOpen] = useState(false);
   if (!datePicker) throw new Error('date fields require a DatePickerContext provider');
@@ -36,8 +53,23 @@ function InstantField({ label, isLabelHidden, text, value, onChange, error, mode
 
   return (
     <>
-      <PickerField label={label} isLabelHidden={isLabelHidden} text={text} error={error} icon={mode === 'time' ? ClockIcon : CalendarIcon} onPress={openPicker} />
-      {isOpen && createElement(datePicker, { title: label, mode, value, maximum, onConfirm, onCancel: () => setOpen(false) })}
+      <PickerField
+        label={label}
+        isLabelHidden={isLabelHidden}
+        text={text}
+        error={error}
+        icon={mode === 'time' ? ClockIcon : CalendarIcon}
+        onPress={openPicker}
+      />
+      {isOpen &&
+        createElement(datePicker, {
+          title: label,
+          mode,
+          value,
+          maximum,
+          onConfirm,
+          onCancel: () => setOpen(false),
+        })}
     </>
   );
 }
@@ -46,10 +78,23 @@ function InstantField({ label, isLabelHidden, text, value, onChange, error, mode
 export function DateTimeField(field: FieldProps<Instant>) {
   const today = useToday();
   const text = useFormatter().formatRelativeDateTime(field.value, today);
-  return <InstantField {...field} label={strings.common.dateAndTime} text={text} mode="datetime" maximum={toInstant(today, LAST_MINUTE)} />;
+  return (
+    <InstantField
+      {...field}
+      label={strings.common.dateAndTime}
+      text={text}
+      mode="datetime"
+      maximum={toInstant(today, LAST_MINUTE)}
+    />
+  );
 }
 
-export function DateField({ value, onChange, lastDate, ...props }: FieldProps<LocalDate> & { label: string; isLabelHidden?: boolean; lastDate?: LocalDate }) {
+export function DateField({
+  value,
+  onChange,
+  lastDate,
+  ...props
+}: FieldProps<LocalDate> & { label: string; isLabelHidden?: boolean; lastDate?: LocalDate }) {
   const today = useToday();
   return (
     <InstantField
@@ -63,7 +108,11 @@ export function DateField({ value, onChange, lastDate, ...props }: FieldProps<Lo
   );
 }
 
-export function TimeField({ value, onChange, ...props }: FieldProps<TimeOfDay> & { label: string }) {
+export function TimeField({
+  value,
+  onChange,
+  ...props
+}: FieldProps<TimeOfDay> & { label: string }) {
   return (
     <InstantField
       {...props}

@@ -5,5 +5,7 @@ import { strings } from '@/i18n/strings';
 /** What to tell the user about a rejected command or a failed service call. */
 export function describeError(error: unknown): string {
   if (error instanceof CommandError) return strings.errors.commands[error.code];
-  return error instanceof StorageWriteError ? strings.errors.writeFailed : strings.errors.unexpected;
+  return error instanceof StorageWriteError
+    ? strings.errors.writeFailed
+    : strings.errors.unexpected;
 }

@@ -27,7 +27,11 @@ export function createParserSchema<Input, Value, Reason extends string>(
   );
 }
 
-export function describeDecimalError(reason: DecimalError, fractionDigits: number, rangeMessage: string): string {
+export function describeDecimalError(
+  reason: DecimalError,
+  fractionDigits: number,
+  rangeMessage: string,
+): string {
   if (reason === 'tooManyDecimals') return text.tooManyDecimals(fractionDigits);
   return reason === 'outOfRange' || reason === 'empty' ? rangeMessage : text[reason];
 }
@@ -36,18 +40,27 @@ export function createDoseSchema(unit: DoseUnit, formatter: Formatter) {
   return createParserSchema(
     (input: string) => parseDose(input, unit),
     (reason) => {
-      if (reason === 'tooSmall') return text.doseTooSmall(`${formatter.formatNumber(0.01)} ${unit}`);
+      if (reason === 'tooSmall')
+        return text.doseTooSmall(`${formatter.formatNumber(0.01)} ${unit}`);
       return reason === 'tooLarge' ? text.doseTooLarge[unit] : text.doseErrors[reason];
     },
   );
 }
 
 /** Text equal to `original.text` yields `original.kg`, so that saving an untouched form does not round it. */
-export function createWeightSchema(unit: WeightUnit, formatter: Formatter, original?: { text: string; kg: number }) {
+export function createWeightSchema(
+  unit: WeightUnit,
+  formatter: Formatter,
+  original?: { text: string; kg: number },
+) {
   const { min, max } = getWeightRange(unit);
-  const rangeMessage = text.weightRange(formatter.formatNumber(min), `${formatter.formatNumber(max)} ${unit}`);
+  const rangeMessage = text.weightRange(
+    formatter.formatNumber(min),
+    `${formatter.formatNumber(max)} ${unit}`,
+  );
   return createParserSchema(
-    (input: string): Result<number, DecimalError> => (input === original?.text ? { ok: true, value: original.kg } : parseWeight(input, unit)),
+    (input: string): Result<number, DecimalError> =>
+      input === original?.text ? { ok: true, value: original.kg } : parseWeight(input, unit),
     (reason) => describeDecimalError(reason, 2, rangeMessage),
   );
 }
@@ -55,21 +68,36 @@ export function createWeightSchema(unit: WeightUnit, formatter: Formatter, origi
 export function createNumberSchema(limits: DecimalLimits) {
   return createParserSchema(
     (input: string) => parseDecimal(input, limits),
-    (reason) => describeDecimalError(reason, limits.fractionDigits, text.numberRange(limits.min, limits.max)),
+    (reason) =>
+      describeDecimalError(reason, limits.fractionDigits, text.numberRange(limits.min, limits.max)),
   );
 }
 
 export function createOptionalNumberSchema(limits: DecimalLimits) {
-  return v.pipe(v.string(), v.transform((input): unknown => input.trim() || null), v.nullable(createNumberSchema(limits)));
+  return v.pipe(
+    v.string(),
+    v.transform((input): unknown => input.trim() || null),
+    v.nullable(createNumberSchema(limits)),
+  );
 }
 
 /** An entry's `original` time is always accepted, since the phone's clock may have been set back. */
 export function createPastInstantSchema(now: Instant, original?: Instant) {
-  return v.pipe(v.number(), v.check((instant) => instant === original || !isInFuture(instant, now), strings.errors.commands.futureDate));
+  return v.pipe(
+    v.number(),
+    v.check(
+      (instant) => instant === original || !isInFuture(instant, now),
+      strings.errors.commands.futureDate,
+    ),
+  );
 }
 
 export function createTextSchema(maxLength: number) {
-  return v.pipe(v.string(), v.trim(), v.maxLength(maxLength, ({ input }) => text.tooLong(maxLength, input.length)));
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(maxLength, ({ input }) => text.tooLong(maxLength, input.length)),
+  );
 }
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);

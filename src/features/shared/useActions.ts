@@ -40,20 +40,37 @@ export function useActions() {
     );
   }
 
-  async function saveCommand({ command, confirmation, canUndo = true }: CommandRequest): Promise<void> {
+  async function saveCommand({
+    command,
+    confirmation,
+    canUndo = true,
+  }: CommandRequest): Promise<void> {
     const { change, diary } = await executeCommand(command);
     if (confirmation === undefined || isEmptyChange(change)) return;
     services.device.playSaveHaptic().catch(services.logError);
-    const undoAction = { label: strings.common.undo, onPress: () => void runUndo(undoChange(change, diary)) };
-    showToast({ message: confirmation, action: canUndo && getChangedCollections(change).length > 0 ? undoAction : undefined });
+    const undoAction = {
+      label: strings.common.undo,
+      onPress: () => void runUndo(undoChange(change, diary)),
+    };
+    showToast({
+      message: confirmation,
+      action: canUndo && getChangedCollections(change).length > 0 ? undoAction : undefined,
+    });
   }
 
   /** Resolves to false, after an error dialog, if `action` rejects. */
-  function runAction(action: () => Promise<unknown>, failureTitle: string = strings.errors.actionFailedTitle): Promise<boolean> {
+  function runAction(
+    action: () => Promise<unknown>,
+    failureTitle: string = strings.errors.actionFailedTitle,
+  ): Promise<boolean> {
     return action().then(
       () => true,
       async (error: unknown) => {
-        await showDialog({ title: failureTitle, message: reportError(error), cancelLabel: strings.common.close });
+        await showDialog({
+          title: failureTitle,
+          message: reportError(error),
+          cancelLabel: strings.common.close,
+        });
         return false;
       },
     );
@@ -63,7 +80,11 @@ export function useActions() {
     return runAction(() => saveCommand(request), strings.errors.notSavedTitle);
   }
 
-  async function confirmAndDelete({ question, detail, ...request }: DeleteRequest): Promise<boolean> {
+  async function confirmAndDelete({
+    question,
+    detail,
+    ...request
+  }: DeleteRequest): Promise<boolean> {
     const buttons = [{ value: true, label: strings.common.delete, variant: 'danger' }] as const;
     const isConfirmed = await showDialog({ title: question, message: detail, buttons });
     return isConfirmed === true && runCommand(request);

@@ -2,7 +2,14 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useController, useForm, type Control, type DefaultValues, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import type * as v from 'valibot';
 import { useDialog } from '@/design/Dialog';
 import { closeScreen } from '@/design/ScreenHeader';
@@ -14,7 +21,10 @@ interface EntryFormOptions<Values extends FieldValues, Parsed> {
   /** Receives the values because one field's rules can depend on another field. */
   readonly createSchema: (values: Values) => v.GenericSchema<unknown, Parsed>;
   /** May ask questions first. Undefined cancels the save and keeps the form. */
-  readonly buildRequest: (parsed: Parsed, values: Values) => CommandRequest | Promise<CommandRequest | undefined>;
+  readonly buildRequest: (
+    parsed: Parsed,
+    values: Values,
+  ) => CommandRequest | Promise<CommandRequest | undefined>;
   readonly onSaved?: () => void | Promise<void>;
 }
 
@@ -30,22 +40,41 @@ export interface EntryForm<Values extends FieldValues> extends FormActions {
 
 /** Validates, saves once however often Save is tapped, and asks before discarding edits. */
 export function useEntryForm<Values extends FieldValues, Parsed>({
-  defaultValues, createSchema, buildRequest, onSaved = closeScreen,
+  defaultValues,
+  createSchema,
+  buildRequest,
+  onSaved = closeScreen,
 }: EntryFormOptions<Values, Parsed>): EntryForm<Values> {
   const navigation = useNavigation();
   const showDialog = useDialog();
   const { saveCommand, reportError, confirmAndDelete } = useActions();
   const [saveError, setSaveError] = useState<string>();
   const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
-  const { control, handleSubmit, getValues, formState: { isDirty } } = useForm<Values, unknown, Parsed>({
+  const {
+    control,
+    handleSubmit,
+    getValues,
+    formState: { isDirty },
+  } = useForm<Values, unknown, Parsed>({
     defaultValues: defaultValues as DefaultValues<Values>,
-    resolver: (values, context, options) => valibotResolver(createSchema(values) as v.GenericSchema<Values, Parsed>)(values, context, options),
+    resolver: (values, context, options) =>
+      valibotResolver(createSchema(values) as v.GenericSchema<Values, Parsed>)(
+        values,
+        context,
+        options,
+      ),
   });
 
   usePreventRemove(isDirty, async ({ data }) => {
     const { discardTitle: title, discardMessage: message, discard, keepEditing } = strings.forms;
-    const canLeave = phase.current === 'finished' ||
-      (await showDialog({ title, message, buttons: [{ value: true, label: discard, variant: 'danger' }], cancelLabel: keepEditing }));
+    const canLeave =
+      phase.current === 'finished' ||
+      (await showDialog({
+        title,
+        message,
+        buttons: [{ value: true, label: discard, variant: 'danger' }],
+        cancelLabel: keepEditing,
+      }));
     if (canLeave) navigation.dispatch(data.action);
   });
 
@@ -61,7 +90,9 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
     setSaveError(undefined);
-    await handleSubmit(saveParsedValues)().catch((error: unknown) => setSaveError(reportError(error)));
+    await handleSubmit(saveParsedValues)().catch((error: unknown) =>
+      setSaveError(reportError(error)),
+    );
     if (phase.current === 'saving') phase.current = 'editing';
   }
 
@@ -81,8 +112,19 @@ export interface FieldProps<Value> {
   readonly error?: string;
 }
 
-export function useField<Values extends FieldValues, Name extends FieldPath<Values>>(form: EntryForm<Values>, name: Name, dependentFields?: FieldPath<Values>[]) {
-  const { field: { value, onChange, ref }, fieldState } = useController({ control: form.control, name, rules: { deps: dependentFields } });
-  const props: FieldProps<FieldPathValue<Values, Name>> = { value, onChange, error: fieldState.error?.message };
+export function useField<Values extends FieldValues, Name extends FieldPath<Values>>(
+  form: EntryForm<Values>,
+  name: Name,
+  dependentFields?: FieldPath<Values>[],
+) {
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController({ control: form.control, name, rules: { deps: dependentFields } });
+  const props: FieldProps<Values[Name]> = {
+    value: value as Values[Name],
+    onChange,
+    error: fieldState.error?.message,
+  };
   return { ...props, inputRef: ref };
 }

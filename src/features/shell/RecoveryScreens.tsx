@@ -16,7 +16,13 @@ const text = strings.shell;
 
 export function StorageRecoveryScreen({ failure }: { failure: ReadFailure }) {
   const { refreshInForeground } = useRuntime();
-  return <RecoveryScreen title={text.readFailedTitle} message={text.readFailures[failure]} onRetry={refreshInForeground} />;
+  return (
+    <RecoveryScreen
+      title={text.readFailedTitle}
+      message={text.readFailures[failure]}
+      onRetry={refreshInForeground}
+    />
+  );
 }
 
 export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps) {
@@ -28,25 +34,46 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps) {
 
   return (
     <DialogProvider>
-      <RecoveryScreen title={text.renderFailedTitle} message={text.renderFailedMessage} onRetry={retry} />
+      <RecoveryScreen
+        title={text.renderFailedTitle}
+        message={text.renderFailedMessage}
+        onRetry={retry}
+      />
     </DialogProvider>
   );
 }
 
-function RecoveryScreen({ title, message, onRetry }: { title: string; message: string; onRetry: () => void }) {
+function RecoveryScreen({
+  title,
+  message,
+  onRetry,
+}: {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}) {
   const { storage, files } = useRuntime().services;
   const { runAction } = useActions();
 
   async function shareRawData() {
     const rawText = JSON.stringify(await readRawEntries(storage));
-    await files.shareTextFile({ name: 'injection-diary-raw-data.json', mimeType: 'application/json', text: rawText });
+    await files.shareTextFile({
+      name: 'injection-diary-raw-data.json',
+      mimeType: 'application/json',
+      text: rawText,
+    });
   }
 
   return (
     <Screen title={strings.common.appName}>
       <EmptyState icon={CircleAlertIcon} title={title} message={message}>
         <Button label={strings.common.tryAgain} onPress={onRetry} />
-        <Button variant="tinted" icon={ShareIcon} label={text.shareRawData} onPress={() => runAction(shareRawData)} />
+        <Button
+          variant="tinted"
+          icon={ShareIcon}
+          label={text.shareRawData}
+          onPress={() => runAction(shareRawData)}
+        />
       </EmptyState>
     </Screen>
   );

@@ -31,7 +31,13 @@ export function RootLayout() {
   return (
     <>
       <StatusBar style="auto" />
-      {loadStatus === 'ready' ? <RootStack /> : <DialogProvider><StorageRecoveryScreen failure={loadStatus} /></DialogProvider>}
+      {loadStatus === 'ready' ? (
+        <RootStack />
+      ) : (
+        <DialogProvider>
+          <StorageRecoveryScreen failure={loadStatus} />
+        </DialogProvider>
+      )}
     </>
   );
 }

@@ -7,11 +7,24 @@ import { ToastHost } from '@/design/Toast';
 import { useDiaryState } from '@/diary/hooks';
 
 const PUSHED_ROUTES = [
-  'medication/[id]', 'metrics/index', 'settings/reminders', 'settings/widgets', 'settings/watch',
+  'medication/[id]',
+  'metrics/index',
+  'settings/reminders',
+  'settings/widgets',
+  'settings/watch',
 ];
 const MODAL_ROUTES = [
-  'log/shot', 'log/weight', 'log/side-effect', 'log/nutrition', 'log/metric', 'medication/new', 'medication/edit',
-  'metrics/edit', 'settings/units', 'settings/maintenance', 'plus',
+  'log/shot',
+  'log/weight',
+  'log/side-effect',
+  'log/nutrition',
+  'log/metric',
+  'medication/new',
+  'medication/edit',
+  'metrics/edit',
+  'settings/units',
+  'settings/maintenance',
+  'plus',
 ];
 /** Reachable before onboarding is complete. */
 const PUBLIC_ROUTES = ['privacy', 'terms'];
@@ -25,12 +38,20 @@ export function RootStack() {
   return (
     <Stack
       screenLayout={({ children }) => <ScreenOverlays>{children}</ScreenOverlays>}
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default', contentStyle: { backgroundColor: colors.page } }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+        contentStyle: { backgroundColor: colors.page },
+      }}
     >
       <Stack.Protected guard={isOnboarded}>
         <Stack.Screen name="(tabs)" />
-        {PUSHED_ROUTES.map((name) => <Stack.Screen key={name} name={name} />)}
-        {MODAL_ROUTES.map((name) => <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />)}
+        {PUSHED_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+        {MODAL_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+        ))}
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
         <Stack.Screen name="onboarding/index" />
@@ -38,7 +59,9 @@ export function RootStack() {
       <Stack.Protected guard={!isOnboarded && isDisclaimerAccepted}>
         <Stack.Screen name="onboarding/setup" />
       </Stack.Protected>
-      {PUBLIC_ROUTES.map((name) => <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />)}
+      {PUBLIC_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+      ))}
     </Stack>
   );
 }

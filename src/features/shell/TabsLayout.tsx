@@ -16,9 +16,17 @@ export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) => <TabBar tabs={TABS} selectedIndex={state.index} onSelect={({ name }) => navigation.navigate(name)} />}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={TABS}
+          selectedIndex={state.index}
+          onSelect={({ name }) => navigation.navigate(name)}
+        />
+      )}
     >
-      {TABS.map(({ name }) => <Tabs.Screen key={name} name={name} />)}
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
     </Tabs>
   );
 }

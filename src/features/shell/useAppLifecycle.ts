@@ -10,7 +10,9 @@ export function useAppLifecycle(): void {
     const { clock, files, logError } = runtime.services;
     files.clearCache().catch(logError);
     // iOS also mounts the app when it launches it in the background for a reminder's button.
-    void (AppState.currentState === 'background' ? runtime.refreshInBackground() : runtime.refreshInForeground());
+    void (AppState.currentState === 'background'
+      ? runtime.refreshInBackground()
+      : runtime.refreshInForeground());
 
     const unsubscribeClock = clock.onMinute(() => runtime.store.setState({ now: clock.getNow() }));
     const subscription = AppState.addEventListener('change', (state) => {

@@ -32,16 +32,32 @@ export function DoseTotals({ medication, shots, label, accessory }: DoseTotalsPr
       <Row wrap>
         <Cell minWidth={170}>
           <View accessible>
-            <Text variant="caption">{joinDetails(label, text.counts(takenCount, skippedCount))}</Text>
-            <Text variant="display" role="heading">{formatDose(total)}</Text>
+            <Text variant="caption">
+              {joinDetails(label, text.counts(takenCount, skippedCount))}
+            </Text>
+            <Text variant="display" role="heading">
+              {formatDose(total)}
+            </Text>
           </View>
         </Cell>
         {accessory}
       </Row>
       {breakdown.slice(0, groupCount).map(({ dose, shotCount, subtotal }) => (
-        <Meter key={formatDose(dose)} label={`${shotCount} × ${formatDose(dose)}`} valueText={`= ${formatDose(subtotal)}`} ratio={getDoseRatio(subtotal, total)} />
+        <Meter
+          key={formatDose(dose)}
+          label={`${shotCount} × ${formatDose(dose)}`}
+          valueText={`= ${formatDose(subtotal)}`}
+          ratio={getDoseRatio(subtotal, total)}
+        />
       ))}
-      {groupCount < breakdown.length && <Button compact variant="tinted" label={text.showMoreDoses} onPress={() => setGroupCount(groupCount * 2)} />}
+      {groupCount < breakdown.length && (
+        <Button
+          compact
+          variant="tinted"
+          label={text.showMoreDoses}
+          onPress={() => setGroupCount(groupCount * 2)}
+        />
+      )}
     </>
   );
 }

@@ -23,7 +23,13 @@ import { useShotForm } from './useShotForm';
 
 const text = strings.shots;
 
-export function ShotForm({ initialMedication, shot }: { initialMedication: Medication; shot: Shot | undefined }) {
+export function ShotForm({
+  initialMedication,
+  shot,
+}: {
+  initialMedication: Medication;
+  shot: Shot | undefined;
+}) {
   const { diary, now } = useInitialState();
   const formatter = useFormatter();
   const describeShot = useShotEntry();
@@ -38,7 +44,9 @@ export function ShotForm({ initialMedication, shot }: { initialMedication: Medic
   const getMedication = (id: string) => requireRecord(diary.medications, id);
   const medication = getMedication(medicationId.value);
   const { route } = medication;
-  const writableIds = diary.medications.filter((other) => other.active && !getReadOnlyReason(diary, other, now)).map(({ id }) => id);
+  const writableIds = diary.medications
+    .filter((other) => other.active && !getReadOnlyReason(diary, other, now))
+    .map(({ id }) => id);
 
   function changeMedication(id: string) {
     if (id === medication.id) return;
@@ -53,15 +61,36 @@ export function ShotForm({ initialMedication, shot }: { initialMedication: Medic
   }
 
   return (
-    <FormScreen title={shot ? text.editTitle[route] : strings.terms.logShot[route]} form={form} deleteRequest={shot && describeShot(shot).deleteRequest}>
+    <FormScreen
+      title={shot ? text.editTitle[route] : strings.terms.logShot[route]}
+      form={form}
+      deleteRequest={shot && describeShot(shot).deleteRequest}
+    >
       {!shot && writableIds.length > 1 && (
-        <ChipGroup label={text.medication} options={writableIds} getLabel={(id) => getMedication(id).name} value={medication.id} onChange={changeMedication} />
+        <ChipGroup
+          label={text.medication}
+          options={writableIds}
+          getLabel={(id) => getMedication(id).name}
+          value={medication.id}
+          onChange={changeMedication}
+        />
       )}
       <Card>
-        <ListRow compact icon={ROUTE_ICONS[route]} title={medication.name} subtitle={formatter.formatSchedule(medication)} />
+        <ListRow
+          compact
+          icon={ROUTE_ICONS[route]}
+          title={medication.name}
+          subtitle={formatter.formatSchedule(medication)}
+        />
         <Row wrap align="flex-start">
           <Cell minWidth={116}>
-            <TextField {...dose} isErrorHidden label={text.dose} unit={(shot ?? medication).dose.unit} inputMode="decimal" />
+            <TextField
+              {...dose}
+              isErrorHidden
+              label={text.dose}
+              unit={(shot ?? medication).dose.unit}
+              inputMode="decimal"
+            />
           </Cell>
           <Cell minWidth={170}>
             <DateTimeField {...takenAt} onChange={changeTakenAt} />
@@ -76,7 +105,15 @@ export function ShotForm({ initialMedication, shot }: { initialMedication: Medic
           onChange={attribution.onChange}
         />
       </Card>
-      {route === 'injection' && <SiteCard {...site} otherShots={shot ? diary.shots.filter((other) => other.takenAt < shot.takenAt) : diary.shots} savedSite={shot?.site} />}
+      {route === 'injection' && (
+        <SiteCard
+          {...site}
+          otherShots={
+            shot ? diary.shots.filter((other) => other.takenAt < shot.takenAt) : diary.shots
+          }
+          savedSite={shot?.site}
+        />
+      )}
       <NoteField {...note} />
     </FormScreen>
   );

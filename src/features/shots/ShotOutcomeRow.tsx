@@ -1,6 +1,11 @@
 import type { Medication, Shot } from '@/core/model';
 import { getAttributionChoices } from '@/core/schedule/attribution';
-import { previewShotOutcome, type AttributionChoice, type ShotDraft, type ShotOutcome } from '@/core/schedule/outcome';
+import {
+  previewShotOutcome,
+  type AttributionChoice,
+  type ShotDraft,
+  type ShotOutcome,
+} from '@/core/schedule/outcome';
 import { getDoseStatus } from '@/core/schedule/status';
 import { useDialog } from '@/design/Dialog';
 import { CalendarCheckIcon } from '@/design/icons';
@@ -26,25 +31,45 @@ export function ShotOutcomeRow({ medication, shots, draft, onChange }: ShotOutco
   const today = useToday();
   const outcome = previewShotOutcome(medication, shots, draft);
 
-  function describeOutcome({ countsFor, alreadyTakenDate, replacesSkip, nextDueDate }: ShotOutcome) {
+  function describeOutcome({
+    countsFor,
+    alreadyTakenDate,
+    replacesSkip,
+    nextDueDate,
+  }: ShotOutcome) {
     return {
-      label: countsFor === null ? text.extra(medication.route) : text.countsFor(formatDay(countsFor, today)),
+      label:
+        countsFor === null
+          ? text.extra(medication.route)
+          : text.countsFor(formatDay(countsFor, today)),
       detail: joinDetails(
         alreadyTakenDate !== null && text.alreadyLogged(formatDay(alreadyTakenDate, today)),
         replacesSkip && text.replacesSkip,
-        medication.active && text.nextDue(formatDateTime(getDoseStatus(medication, nextDueDate, now).dueAt)),
+        medication.active &&
+          text.nextDue(formatDateTime(getDoseStatus(medication, nextDueDate, now).dueAt)),
       ),
     };
   }
 
   async function chooseAttribution() {
     const otherShots = shots.filter(({ id }) => id !== draft.existing?.id);
-    const dates = new Set([...getAttributionChoices(medication, otherShots, draft.takenAt), outcome.countsFor ?? 'none', 'none']);
+    const dates = new Set([
+      ...getAttributionChoices(medication, otherShots, draft.takenAt),
+      outcome.countsFor ?? 'none',
+      'none',
+    ]);
     const choices = [...dates]
       .sort()
-      .map((attribution) => ({ attribution, preview: previewShotOutcome(medication, shots, { ...draft, attribution }) }))
+      .map((attribution) => ({
+        attribution,
+        preview: previewShotOutcome(medication, shots, { ...draft, attribution }),
+      }))
       .filter(({ preview }) => preview.alreadyTakenDate === null)
-      .map(({ attribution, preview }) => ({ ...describeOutcome(preview), value: attribution, isSelected: preview.countsFor === outcome.countsFor }));
+      .map(({ attribution, preview }) => ({
+        ...describeOutcome(preview),
+        value: attribution,
+        isSelected: preview.countsFor === outcome.countsFor,
+      }));
     const attribution = await showDialog({ title: text.attributionTitle, choices });
     if (attribution !== undefined) onChange(attribution);
   }
@@ -57,7 +82,11 @@ export function ShotOutcomeRow({ medication, shots, draft, onChange }: ShotOutco
       tone={outcome.alreadyTakenDate === null ? 'accent' : 'notice'}
       title={label}
       subtitle={detail}
-      trailing={<Text variant="label" color="accent">{strings.common.change}</Text>}
+      trailing={
+        <Text variant="label" color="accent">
+          {strings.common.change}
+        </Text>
+      }
       onPress={chooseAttribution}
     />
   );

@@ -8,7 +8,6 @@ import { Card } from '@/design/Card';
 import { ListRow } from '@/design/ListRow';
 import { Screen } from '@/design/Screen';
 import { Text } from '@/design/Text';
-import { strings } from '@/i18n/strings';
 import { ReadOnlyBanner, useReadOnlyReason } from '../medications/ReadOnlyBanner';
 import { RecordRoute } from '../shared/RecordRoute';
 import { RedirectHome } from '../shared/RedirectHome';
@@ -27,14 +26,27 @@ export function ShotScreen() {
   );
 }
 
-function ShotRoute({ shot, medicationId }: { shot: Shot | undefined; medicationId: string | undefined }) {
+function ShotRoute({
+  shot,
+  medicationId,
+}: {
+  shot: Shot | undefined;
+  medicationId: string | undefined;
+}) {
   const { diary, now } = useInitialState();
-  if (shot) return <WritableGate medication={requireRecord(diary.medications, shot.medicationId)} shot={shot} />;
+  if (shot)
+    return (
+      <WritableGate medication={requireRecord(diary.medications, shot.medicationId)} shot={shot} />
+    );
 
   // A link to a deleted medication must not open the form for a different one.
   const medication = getActiveStatuses(diary, now)
     .map((status) => status.medication)
-    .find((candidate) => (medicationId === undefined ? !getReadOnlyReason(diary, candidate, now) : candidate.id === medicationId));
+    .find((candidate) =>
+      medicationId === undefined
+        ? !getReadOnlyReason(diary, candidate, now)
+        : candidate.id === medicationId,
+    );
   return medication ? <WritableGate medication={medication} shot={undefined} /> : <RedirectHome />;
 }
 
@@ -44,7 +56,11 @@ function WritableGate({ medication, shot }: { medication: Medication; shot: Shot
   // An open form stays if Plus ends, so that typed text is not lost.
   const [wasWritable] = useState(isWritable);
   if (isWritable || wasWritable) {
-    return shot?.status === 'skipped' ? <SkipForm skip={shot} /> : <ShotForm initialMedication={medication} shot={shot} />;
+    return shot?.status === 'skipped' ? (
+      <SkipForm skip={shot} />
+    ) : (
+      <ShotForm initialMedication={medication} shot={shot} />
+    );
   }
 
   return (

@@ -29,25 +29,40 @@ export function ShotsHistory() {
     .sort((left, right) => Number(right.active) - Number(left.active));
   const filteredMedication = loggedMedications.find(({ id }) => id === filterId);
   const medications = filteredMedication ? [filteredMedication] : loggedMedications;
-  const shots = sortForHistory(filteredMedication ? getMedicationShots(allShots, filteredMedication.id) : allShots);
+  const shots = sortForHistory(
+    filteredMedication ? getMedicationShots(allShots, filteredMedication.id) : allShots,
+  );
 
   function summarizeMonth(shot: Shot): string {
-    const monthShots = sliceByDateRange(shots, getMonthRange(toLocalDate(getHistoryInstant(shot))), getHistoryInstant);
+    const monthShots = sliceByDateRange(
+      shots,
+      getMonthRange(toLocalDate(getHistoryInstant(shot))),
+      getHistoryInstant,
+    );
     const subtotals = medications.map(({ id, name, dose }) => {
       const medicationShots = getMedicationShots(monthShots, id);
       const subtotal = formatDose(sumTakenDoses(medicationShots, dose.unit));
-      return medicationShots.length > 0 && (medications.length > 1 ? `${name} ${subtotal}` : subtotal);
+      return (
+        medicationShots.length > 0 && (medications.length > 1 ? `${name} ${subtotal}` : subtotal)
+      );
     });
     return joinDetails(...subtotals);
   }
 
   return (
-    <EntryList records={shots} getInstant={getHistoryInstant} describeEntry={describeShot} summarizeSection={summarizeMonth}>
+    <EntryList
+      records={shots}
+      getInstant={getHistoryInstant}
+      describeEntry={describeShot}
+      summarizeSection={summarizeMonth}
+    >
       {loggedMedications.length > 1 && (
         <ChipGroup
           label={strings.shots.medication}
           options={[ALL_MEDICATIONS, ...loggedMedications.map(({ id }) => id)]}
-          getLabel={(option) => loggedMedications.find(({ id }) => id === option)?.name ?? strings.shots.allMedications}
+          getLabel={(option) =>
+            loggedMedications.find(({ id }) => id === option)?.name ?? strings.shots.allMedications
+          }
           value={filteredMedication?.id ?? ALL_MEDICATIONS}
           onChange={setFilterId}
         />
@@ -60,5 +75,12 @@ export function ShotsHistory() {
 function NoShotsState() {
   const route = useDiaryField('medications').find(({ active }) => active)?.route;
   if (route === undefined) return <NoMedicationState />;
-  return <EmptyHistory icon={ROUTE_ICONS[route]} {...strings.shots.empty(route)} logLabel={strings.terms.logShot[route]} logHref="/log/shot" />;
+  return (
+    <EmptyHistory
+      icon={ROUTE_ICONS[route]}
+      {...strings.shots.empty(route)}
+      logLabel={strings.terms.logShot[route]}
+      logHref="/log/shot"
+    />
+  );
 }

@@ -15,7 +15,10 @@ export function SkipForm({ skip }: { skip: Shot }) {
   const form = useEntryForm({
     defaultValues: { note: skip.note },
     createSchema: () => v.object({ note: noteSchema }),
-    buildRequest: ({ note }) => ({ command: updateShotNote(skip.id, note), confirmation: strings.common.changesSaved }),
+    buildRequest: ({ note }) => ({
+      command: updateShotNote(skip.id, note),
+      confirmation: strings.common.changesSaved,
+    }),
   });
   const note = useField(form, 'note');
 

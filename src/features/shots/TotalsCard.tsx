@@ -24,23 +24,60 @@ export function TotalsCard({ medications }: { medications: readonly Medication[]
   const shots = useDiaryField('shots');
   const [period, setPeriod] = useState<Period>('all');
   const [isChoosing, setChoosing] = useState(false);
-  const [customRange, setCustomRange] = useState<DateRange>({ from: getMonthRange(today).from, to: today });
+  const [customRange, setCustomRange] = useState<DateRange>({
+    from: getMonthRange(today).from,
+    to: today,
+  });
 
-  const calendarRange = period === 'all' || period === 'custom' ? null : getPeriodRange(period, today, formatter.locale.firstWeekday);
+  const calendarRange =
+    period === 'all' || period === 'custom'
+      ? null
+      : getPeriodRange(period, today, formatter.locale.firstWeekday);
   const range = period === 'custom' ? customRange : calendarRange;
-  const periodButton = <Chip label={text.periods[period]} trailingIcon={ChevronDownIcon} onPress={() => setChoosing(true)} />;
+  const periodButton = (
+    <Chip
+      label={text.periods[period]}
+      trailingIcon={ChevronDownIcon}
+      onPress={() => setChoosing(true)}
+    />
+  );
 
   return (
     <Card>
-      {isChoosing && <ChipGroup fill label={text.period} options={PERIODS} getLabel={(option) => text.periods[option]} value={period} onChange={setPeriod} />}
-      {calendarRange && <IconCaption icon={CalendarIcon}>{formatter.formatDateRange(calendarRange, today)}</IconCaption>}
+      {isChoosing && (
+        <ChipGroup
+          fill
+          label={text.period}
+          options={PERIODS}
+          getLabel={(option) => text.periods[option]}
+          value={period}
+          onChange={setPeriod}
+        />
+      )}
+      {calendarRange && (
+        <IconCaption icon={CalendarIcon}>
+          {formatter.formatDateRange(calendarRange, today)}
+        </IconCaption>
+      )}
       {period === 'custom' && (
         <Row wrap>
           <Cell minWidth={130}>
-            <DateField label={text.from} lastDate={today} value={customRange.from} onChange={(from) => setCustomRange({ from, to: getLaterDate(from, customRange.to) })} />
+            <DateField
+              label={text.from}
+              lastDate={today}
+              value={customRange.from}
+              onChange={(from) => setCustomRange({ from, to: getLaterDate(from, customRange.to) })}
+            />
           </Cell>
           <Cell minWidth={130}>
-            <DateField label={text.to} lastDate={today} value={customRange.to} onChange={(to) => setCustomRange({ from: to < customRange.from ? to : customRange.from, to })} />
+            <DateField
+              label={text.to}
+              lastDate={today}
+              value={customRange.to}
+              onChange={(to) =>
+                setCustomRange({ from: to < customRange.from ? to : customRange.from, to })
+              }
+            />
           </Cell>
         </Row>
       )}
@@ -50,7 +87,11 @@ export function TotalsCard({ medications }: { medications: readonly Medication[]
           <DoseTotals
             medication={medication}
             label={medication.name}
-            shots={sliceByDateRange(sortForHistory(getMedicationShots(shots, medication.id)), range, getHistoryInstant)}
+            shots={sliceByDateRange(
+              sortForHistory(getMedicationShots(shots, medication.id)),
+              range,
+              getHistoryInstant,
+            )}
             accessory={index === 0 && !isChoosing && periodButton}
           />
         </Fragment>

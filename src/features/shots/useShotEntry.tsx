@@ -16,7 +16,12 @@ export function useShotEntry(): (shot: Shot) => EntryView {
 
   return (shot) => {
     const { name, route } = requireRecord(medications, shot.medicationId);
-    const common = { id: shot.id, editPath: '/log/shot', deleteCommand: deleteShot(shot.id), note: shot.note };
+    const common = {
+      id: shot.id,
+      editPath: '/log/shot',
+      deleteCommand: deleteShot(shot.id),
+      note: shot.note,
+    };
     if (shot.status === 'skipped') {
       return createEntryView({
         ...common,
@@ -33,7 +38,11 @@ export function useShotEntry(): (shot: Shot) => EntryView {
       noun: strings.terms.shotNoun[route],
       icon: ROUTE_ICONS[route],
       title: formatter.formatRelativeDateTime(shot.takenAt, today),
-      subtitle: joinDetails(name, shot.site && strings.terms.sites[shot.site], shot.countsFor === null && strings.shots.extraTag),
+      subtitle: joinDetails(
+        name,
+        shot.site && strings.terms.sites[shot.site],
+        shot.countsFor === null && strings.shots.extraTag,
+      ),
       value: formatter.formatDose(shot.dose),
     });
   };

@@ -30,15 +30,28 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
   const initial = useInitialState();
   const formatter = useFormatter();
   const showDialog = useDialog();
-  const defaultSite = useCanUseFeature('injectionSites') ? getSiteUsage(initial.diary.shots).leastRecentSite : DEFAULT_SITE;
+  const defaultSite = useCanUseFeature('injectionSites')
+    ? getSiteUsage(initial.diary.shots).leastRecentSite
+    : DEFAULT_SITE;
 
   /** Resolves to whether `dose` becomes the scheduled dose, or undefined if the user cancelled. */
-  async function askToUpdateSchedule(medication: Medication, shots: readonly Shot[], dose: Dose, takenAt: Instant) {
-    const isNewest = !shots.some((shot) => shot.id !== existing?.id && isTaken(shot) && shot.takenAt > takenAt);
+  async function askToUpdateSchedule(
+    medication: Medication,
+    shots: readonly Shot[],
+    dose: Dose,
+    takenAt: Instant,
+  ) {
+    const isNewest = !shots.some(
+      (shot) => shot.id !== existing?.id && isTaken(shot) && shot.takenAt > takenAt,
+    );
     const wasAsked = existing !== undefined && isSameAmount(existing.dose, dose);
-    if (!medication.active || !isNewest || wasAsked || isSameAmount(dose, medication.dose)) return false;
+    if (!medication.active || !isNewest || wasAsked || isSameAmount(dose, medication.dose))
+      return false;
 
-    const [newDose, scheduledDose] = [formatter.formatDose(dose), formatter.formatDose(medication.dose)];
+    const [newDose, scheduledDose] = [
+      formatter.formatDose(dose),
+      formatter.formatDose(medication.dose),
+    ];
     return showDialog<boolean>({
       title: text.newDoseTitle(newDose),
       message: text.newDoseMessage(scheduledDose),
@@ -49,15 +62,26 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
     });
   }
 
-  async function buildRequest({ dose, note }: Pick<Shot, 'dose' | 'note'>, { medicationId, takenAt, attribution, site }: ShotValues) {
+  async function buildRequest(
+    { dose, note }: Pick<Shot, 'dose' | 'note'>,
+    { medicationId, takenAt, attribution, site }: ShotValues,
+  ) {
     const { diary } = store.getState();
     const medication = requireRecord(diary.medications, medicationId);
     const shots = getMedicationShots(diary.shots, medicationId);
 
     // The displayed dose is checked again, because Take or the watch may have settled it meanwhile.
-    const displayed = previewShotOutcome(medication, getMedicationShots(initial.diary.shots, medicationId), { existing, takenAt, attribution });
+    const displayed = previewShotOutcome(
+      medication,
+      getMedicationShots(initial.diary.shots, medicationId),
+      { existing, takenAt, attribution },
+    );
     const displayedDose = displayed.countsFor ?? displayed.alreadyTakenDate ?? 'none';
-    const { countsFor, alreadyTakenDate } = previewShotOutcome(medication, shots, { existing, takenAt, attribution: displayedDose });
+    const { countsFor, alreadyTakenDate } = previewShotOutcome(medication, shots, {
+      existing,
+      takenAt,
+      attribution: displayedDose,
+    });
     if (alreadyTakenDate !== null) {
       const isConfirmed = await showDialog({
         title: text.alreadyLogged(formatter.formatLocalDate(alreadyTakenDate, 'day')),
@@ -70,8 +94,19 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
     const updatesScheduledDose = await askToUpdateSchedule(medication, shots, dose, takenAt);
     if (updatesScheduledDose === undefined) return undefined;
     return {
-      command: saveShot({ id: existing?.id, medicationId, takenAt, countsFor, dose, site, note, updatesScheduledDose }),
-      confirmation: existing ? strings.common.changesSaved : text.saved(medication.route, formatter.formatDose(dose)),
+      command: saveShot({
+        id: existing?.id,
+        medicationId,
+        takenAt,
+        countsFor,
+        dose,
+        site,
+        note,
+        updatesScheduledDose,
+      }),
+      confirmation: existing
+        ? strings.common.changesSaved
+        : text.saved(medication.route, formatter.formatDose(dose)),
     };
   }
 
@@ -88,7 +123,10 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
     defaultValues,
     createSchema: ({ medicationId }) =>
       v.object({
-        dose: createDoseSchema((existing ?? requireRecord(initial.diary.medications, medicationId)).dose.unit, formatter),
+        dose: createDoseSchema(
+          (existing ?? requireRecord(initial.diary.medications, medicationId)).dose.unit,
+          formatter,
+        ),
         takenAt: createPastInstantSchema(services.clock.getNow(), existing?.takenAt),
         note: noteSchema,
       }),

@@ -15,10 +15,19 @@ export const severitySchema = v.picklist(SEVERITIES, text.severityRequired);
 export function SeverityCard({ value, onChange, error }: FieldProps<number | null>) {
   return (
     <Card title={text.severity}>
-      <ChipGroup<number> fill label={text.severity} options={SEVERITIES} getLabel={String} value={value} onChange={onChange} />
+      <ChipGroup<number>
+        fill
+        label={text.severity}
+        options={SEVERITIES}
+        getLabel={String}
+        value={value}
+        onChange={onChange}
+      />
       <Row spread>
         <Text variant="caption">{text.mildest}</Text>
-        <Text variant="caption" align="right">{text.severest}</Text>
+        <Text variant="caption" align="right">
+          {text.severest}
+        </Text>
       </Row>
       <FieldError message={error} />
     </Card>

@@ -24,14 +24,24 @@ interface SideEffectValues extends Pick<SideEffectEntry, 'occurredAt' | 'shotId'
 }
 
 export function SideEffectScreen() {
-  return <RecordRoute collection="sideEffects">{(entry) => <SideEffectForm entry={entry} />}</RecordRoute>;
+  return (
+    <RecordRoute collection="sideEffects">
+      {(entry) => <SideEffectForm entry={entry} />}
+    </RecordRoute>
+  );
 }
 
 function SideEffectForm({ entry }: { entry: SideEffectEntry | undefined }) {
   const { clock } = useRuntime().services;
   const { diary, now } = useInitialState();
   const describeSymptom = useSymptomEntry();
-  const defaultValues: SideEffectValues = entry ?? { type: null, severity: null, occurredAt: now, shotId: findLastTakenShot(diary.shots)?.id ?? null, note: '' };
+  const defaultValues: SideEffectValues = entry ?? {
+    type: null,
+    severity: null,
+    occurredAt: now,
+    shotId: findLastTakenShot(diary.shots)?.id ?? null,
+    note: '',
+  };
 
   const form = useEntryForm({
     defaultValues,
@@ -46,7 +56,13 @@ function SideEffectForm({ entry }: { entry: SideEffectEntry | undefined }) {
       const builtInType = SIDE_EFFECT_TYPES.find((candidate) => candidate === type);
       const command = builtInType
         ? saveSideEffect({ id: entry?.id, type: builtInType, severity, occurredAt, shotId, note })
-        : saveMetricEntry({ metricId: type, value: severity, recordedAt: occurredAt, shotId, note });
+        : saveMetricEntry({
+            metricId: type,
+            value: severity,
+            recordedAt: occurredAt,
+            shotId,
+            note,
+          });
       return { command, confirmation: entry ? strings.common.changesSaved : text.saved };
     },
   });
@@ -57,7 +73,11 @@ function SideEffectForm({ entry }: { entry: SideEffectEntry | undefined }) {
   const note = useField(form, 'note');
 
   return (
-    <FormScreen title={entry ? text.edit : text.log} form={form} deleteRequest={entry && describeSymptom(entry).deleteRequest}>
+    <FormScreen
+      title={entry ? text.edit : text.log}
+      form={form}
+      deleteRequest={entry && describeSymptom(entry).deleteRequest}
+    >
       <SideEffectTypeCard {...type} offersCustomTypes={!entry} />
       <SeverityCard {...severity} />
       <ObservationFields time={occurredAt} shotId={shotId} note={note} />

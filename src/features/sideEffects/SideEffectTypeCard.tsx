@@ -10,10 +10,17 @@ import type { FieldProps } from '../shared/useEntryForm';
 
 const text = strings.sideEffects;
 
-export function SideEffectTypeCard({ value, onChange, error, offersCustomTypes }: FieldProps<string | null> & { offersCustomTypes: boolean }) {
+export function SideEffectTypeCard({
+  value,
+  onChange,
+  error,
+  offersCustomTypes,
+}: FieldProps<string | null> & { offersCustomTypes: boolean }) {
   const { store } = useRuntime();
   const canLogCustomTypes = useCanUseFeature('customMetrics') && offersCustomTypes;
-  const customTypes = useDiaryField('metrics').filter(({ kind }) => canLogCustomTypes && kind === 'scale1to5');
+  const customTypes = useDiaryField('metrics').filter(
+    ({ kind }) => canLogCustomTypes && kind === 'scale1to5',
+  );
   const labels = new Map<string, string>([
     ...SIDE_EFFECT_TYPES.map((type) => [type, strings.terms.sideEffects[type]] as const),
     ...customTypes.map(({ id, name }) => [id, name] as const),
@@ -24,7 +31,9 @@ export function SideEffectTypeCard({ value, onChange, error, offersCustomTypes }
   useEffect(
     () =>
       store.subscribe(({ diary }, previous) => {
-        const created = diary.metrics.find((metric) => metric.kind === 'scale1to5' && !previous.diary.metrics.includes(metric));
+        const created = diary.metrics.find(
+          (metric) => metric.kind === 'scale1to5' && !previous.diary.metrics.includes(metric),
+        );
         if (created) selectType(created.id);
       }),
     [store],
@@ -32,8 +41,19 @@ export function SideEffectTypeCard({ value, onChange, error, offersCustomTypes }
 
   return (
     <Card>
-      <ChipGroup label={text.type} options={[...labels.keys()]} getLabel={(type) => labels.get(type) ?? type} value={value} onChange={onChange}>
-        {offersCustomTypes && <Chip label={text.yourOwn} onPress={() => router.navigate('/metrics/edit?kind=scale1to5')} />}
+      <ChipGroup
+        label={text.type}
+        options={[...labels.keys()]}
+        getLabel={(type) => labels.get(type) ?? type}
+        value={value}
+        onChange={onChange}
+      >
+        {offersCustomTypes && (
+          <Chip
+            label={text.yourOwn}
+            onPress={() => router.navigate('/metrics/edit?kind=scale1to5')}
+          />
+        )}
       </ChipGroup>
       <FieldError message={error} />
     </Card>

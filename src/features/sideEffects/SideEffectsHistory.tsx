@@ -12,8 +12,21 @@ export function SideEffectsHistory() {
   const symptoms = useSymptoms();
   const describeSymptom = useSymptomEntry();
   return (
-    <EntryList records={symptoms} getInstant={({ occurredAt }) => occurredAt} describeEntry={describeSymptom}>
-      {symptoms.length > 0 ? <SymptomSummaryCard symptoms={symptoms} /> : <EmptyHistory icon={ActivityIcon} {...text.empty} logLabel={text.log} logHref="/log/side-effect" />}
+    <EntryList
+      records={symptoms}
+      getInstant={({ occurredAt }) => occurredAt}
+      describeEntry={describeSymptom}
+    >
+      {symptoms.length > 0 ? (
+        <SymptomSummaryCard symptoms={symptoms} />
+      ) : (
+        <EmptyHistory
+          icon={ActivityIcon}
+          {...text.empty}
+          logLabel={text.log}
+          logHref="/log/side-effect"
+        />
+      )}
     </EntryList>
   );
 }

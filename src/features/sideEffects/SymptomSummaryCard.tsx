@@ -22,25 +22,51 @@ export function SymptomSummaryCard({ symptoms }: { symptoms: readonly Symptom[] 
   const shots = useDiaryField('shots');
   const [isExpanded, setExpanded] = useState(false);
   const { range, rangeChips } = useChartRange(symptoms[0]?.occurredAt);
-  const summaries = summarizeSymptoms(sliceByDateRange(symptoms, range, ({ occurredAt }) => occurredAt), shots);
+  const summaries = summarizeSymptoms(
+    sliceByDateRange(symptoms, range, ({ occurredAt }) => occurredAt),
+    shots,
+  );
   const largestCount = Math.max(1, ...summaries.flatMap(({ countsByDay }) => countsByDay));
 
   return (
     <Card>
       <Row wrap align="flex-end">
         <Cell minWidth={120}>
-          <Text variant="heading" role="heading">{text.summaryTitle}</Text>
+          <Text variant="heading" role="heading">
+            {text.summaryTitle}
+          </Text>
         </Cell>
         <Cell minWidth={120}>
-          <Text variant="caption" align="center">{text.daysAfter(route)}</Text>
+          <Text variant="caption" align="center">
+            {text.daysAfter(route)}
+          </Text>
           <View style={styles.days} aria-hidden>
-            {text.dayLabels.map((label) => <Text key={label} variant="smallLabel" align="center" allowFontScaling={false} style={styles.day}>{label}</Text>)}
+            {text.dayLabels.map((label) => (
+              <Text
+                key={label}
+                variant="smallLabel"
+                align="center"
+                allowFontScaling={false}
+                style={styles.day}
+              >
+                {label}
+              </Text>
+            ))}
           </View>
         </Cell>
       </Row>
       {summaries.length === 0 && <Text color="quietText">{strings.history.emptyRange}</Text>}
-      {summaries.slice(0, isExpanded ? undefined : COLLAPSED_TYPE_COUNT).map((summary, index) => <SummaryRow key={index} summary={summary} largestCount={largestCount} />)}
-      {!isExpanded && summaries.length > COLLAPSED_TYPE_COUNT && <Button compact variant="plain" label={text.showAll(summaries.length)} onPress={() => setExpanded(true)} />}
+      {summaries.slice(0, isExpanded ? undefined : COLLAPSED_TYPE_COUNT).map((summary, index) => (
+        <SummaryRow key={index} summary={summary} largestCount={largestCount} />
+      ))}
+      {!isExpanded && summaries.length > COLLAPSED_TYPE_COUNT && (
+        <Button
+          compact
+          variant="plain"
+          label={text.showAll(summaries.length)}
+          onPress={() => setExpanded(true)}
+        />
+      )}
       {rangeChips}
     </Card>
   );
@@ -50,9 +76,18 @@ function SummaryRow({ summary, largestCount }: { summary: SymptomSummary; larges
   const styles = useStyles();
   const route = useMainRoute();
   const label = getSymptomLabel(summary);
-  const detail = text.frequency(summary.count, useFormatter().formatNumber(summary.averageSeverity, 1));
+  const detail = text.frequency(
+    summary.count,
+    useFormatter().formatNumber(summary.averageSeverity, 1),
+  );
   return (
-    <Row wrap align="flex-end" accessible role="img" aria-label={`${label}: ${detail}. ${text.spokenDays(route, summary.countsByDay)}`}>
+    <Row
+      wrap
+      align="flex-end"
+      accessible
+      role="img"
+      aria-label={`${label}: ${detail}. ${text.spokenDays(route, summary.countsByDay)}`}
+    >
       <Cell minWidth={120}>
         <Text variant="label">{label}</Text>
         <Text variant="caption">{detail}</Text>
@@ -60,7 +95,14 @@ function SummaryRow({ summary, largestCount }: { summary: SymptomSummary; larges
       <Cell minWidth={120}>
         <View style={[styles.days, styles.bars]}>
           {summary.countsByDay.map((count, dayIndex) => (
-            <View key={dayIndex} style={[styles.bar, count > 0 && styles.filledBar, { height: 3 + (count / largestCount) * BAR_HEIGHT }]} />
+            <View
+              key={dayIndex}
+              style={[
+                styles.bar,
+                count > 0 && styles.filledBar,
+                { height: 3 + (count / largestCount) * BAR_HEIGHT },
+              ]}
+            />
           ))}
         </View>
       </Cell>

@@ -55,7 +55,12 @@ export function BodyFigure({ view, getSiteState, onSelect }: BodyFigureProps) {
   return (
     <View style={styles.figure}>
       <View>
-        <Svg width={WIDTH} height={HEIGHT} viewBox={`${-CENTER_X} 0 ${WIDTH} ${HEIGHT}`} aria-hidden>
+        <Svg
+          width={WIDTH}
+          height={HEIGHT}
+          viewBox={`${-CENTER_X} 0 ${WIDTH} ${HEIGHT}`}
+          aria-hidden
+        >
           <G fill={colors.accentTint}>
             <Ellipse cx={0} cy={18} rx={14} ry={17} />
             <Path d={HALF_BODY_PATH} />
@@ -65,7 +70,9 @@ export function BodyFigure({ view, getSiteState, onSelect }: BodyFigureProps) {
             <Path d={halfDetailPath} />
             <Path d={halfDetailPath} transform="scale(-1 1)" />
           </G>
-          {sites.map(({ site, ...marker }) => <SiteMarker key={site} {...marker} />)}
+          {sites.map(({ site, ...marker }) => (
+            <SiteMarker key={site} {...marker} />
+          ))}
         </Svg>
         {sites.map(({ site, x, y, state }) => (
           <Pressable
@@ -74,7 +81,11 @@ export function BodyFigure({ view, getSiteState, onSelect }: BodyFigureProps) {
             aria-checked={state.isSelected}
             aria-label={state.label}
             onPress={() => onSelect(site)}
-            style={({ pressed }) => [styles.target, { left: x < 0 ? 0 : CENTER_X, top: y - TARGET_HEIGHT / 2 }, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.target,
+              { left: x < 0 ? 0 : CENTER_X, top: y - TARGET_HEIGHT / 2 },
+              pressed && styles.pressed,
+            ]}
           />
         ))}
       </View>
@@ -82,7 +93,9 @@ export function BodyFigure({ view, getSiteState, onSelect }: BodyFigureProps) {
         <Text variant="smallLabel">{strings.sites.left}</Text>
         <Text variant="smallLabel">{strings.sites.right}</Text>
       </Row>
-      <Text variant="caption" align="center">{strings.sites.views[view]}</Text>
+      <Text variant="caption" align="center">
+        {strings.sites.views[view]}
+      </Text>
     </View>
   );
 }
@@ -92,6 +105,11 @@ const TARGET_HEIGHT = MIN_TARGET_SIZE + 12;
 const useStyles = createThemedStyles(({ colors }) => ({
   figure: { flex: 1, alignItems: 'center' },
   sides: { minWidth: 76, marginTop: 4 },
-  target: { position: 'absolute', width: CENTER_X, height: TARGET_HEIGHT, borderRadius: radii.tile },
+  target: {
+    position: 'absolute',
+    width: CENTER_X,
+    height: TARGET_HEIGHT,
+    borderRadius: radii.tile,
+  },
   pressed: { backgroundColor: colors.accent, opacity: 0.15 },
 }));

@@ -29,27 +29,44 @@ export function SiteCard({ value, onChange, otherShots, savedSite }: SiteCardPro
   const canRotate = useCanUseFeature('injectionSites');
   const runWithPlus = usePlusAction('injectionSites');
   const usage = getSiteUsage(otherShots);
-  const isLocked = (site: InjectionSite) => !canRotate && site !== DEFAULT_SITE && site !== savedSite;
+  const isLocked = (site: InjectionSite) =>
+    !canRotate && site !== DEFAULT_SITE && site !== savedSite;
 
   function describeLastUse(site: InjectionSite): string {
     const lastUsedAt = usage.lastUsedAt[site];
-    return lastUsedAt === undefined ? text.neverUsed : text.lastUsed(formatDay(toLocalDate(lastUsedAt), today));
+    return lastUsedAt === undefined
+      ? text.neverUsed
+      : text.lastUsed(formatDay(toLocalDate(lastUsedAt), today));
   }
 
   function getSiteState(site: InjectionSite): SiteState {
     const isSuggested = canRotate && site === usage.leastRecentSite;
     const isLast = canRotate && site === usage.lastSite;
-    const details = [strings.terms.sites[site], isSuggested && text.leastRecent, isLast && text.lastShot, isLocked(site) ? text.needsPlus : describeLastUse(site)];
-    return { isSelected: site === value, isSuggested, isLast, isLocked: isLocked(site), label: details.filter(Boolean).join(', ') };
+    const details = [
+      strings.terms.sites[site],
+      isSuggested && text.leastRecent,
+      isLast && text.lastShot,
+      isLocked(site) ? text.needsPlus : describeLastUse(site),
+    ];
+    return {
+      isSelected: site === value,
+      isSuggested,
+      isLast,
+      isLocked: isLocked(site),
+      label: details.filter(Boolean).join(', '),
+    };
   }
 
-  const selectSite = (site: InjectionSite) => (isLocked(site) ? runWithPlus(() => onChange(site)) : onChange(site));
+  const selectSite = (site: InjectionSite) =>
+    isLocked(site) ? runWithPlus(() => onChange(site)) : onChange(site);
 
   return (
     <Card>
       <Row wrap spread align="flex-start">
         <Column gap="xs" style={styles.heading}>
-          <Text variant="heading" role="heading">{text.title}</Text>
+          <Text variant="heading" role="heading">
+            {text.title}
+          </Text>
           <Text variant="caption">{value ? describeLastUse(value) : text.noneChosen}</Text>
         </Column>
         {value && <Badge label={strings.terms.sites[value]} />}
@@ -64,7 +81,9 @@ export function SiteCard({ value, onChange, otherShots, savedSite }: SiteCardPro
           <LegendItem isLast label={text.lastShot} />
         </Row>
       ) : (
-        <Text variant="caption" align="center">{text.plusHint}</Text>
+        <Text variant="caption" align="center">
+          {text.plusHint}
+        </Text>
       )}
     </Card>
   );
@@ -81,4 +100,7 @@ function LegendItem(state: SiteState) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: 0, maxWidth: '100%' }, legend: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  heading: { gap: 0, maxWidth: '100%' },
+  legend: { justifyContent: 'center' },
+});

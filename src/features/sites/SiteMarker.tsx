@@ -16,9 +16,28 @@ export function SiteMarker({ x, y, state }: { x: number; y: number; state: SiteS
   const outline = isLast ? colors.notice : colors.quietText;
   return (
     <G opacity={isLocked ? 0.55 : 1}>
-      {isSuggested && <Circle cx={x} cy={y} r={14} fill="none" stroke={colors.accent} strokeWidth={2} strokeDasharray="4 3.33" />}
-      <Circle cx={x} cy={y} r={9} fill={isSelected ? colors.accent : colors.card} stroke={isSelected ? colors.accent : outline} strokeWidth={1.8} />
-      {isLast && <Circle cx={x} cy={y} r={3.6} fill={isSelected ? colors.onAccent : colors.notice} />}
+      {isSuggested && (
+        <Circle
+          cx={x}
+          cy={y}
+          r={14}
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={2}
+          strokeDasharray="4 3.33"
+        />
+      )}
+      <Circle
+        cx={x}
+        cy={y}
+        r={9}
+        fill={isSelected ? colors.accent : colors.card}
+        stroke={isSelected ? colors.accent : outline}
+        strokeWidth={1.8}
+      />
+      {isLast && (
+        <Circle cx={x} cy={y} r={3.6} fill={isSelected ? colors.onAccent : colors.notice} />
+      )}
     </G>
   );
 }

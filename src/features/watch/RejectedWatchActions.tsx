@@ -16,12 +16,18 @@ function describeAction(action: WatchAction, formatter: Formatter): string {
   switch (action.kind) {
     case 'shot': {
       const dose = parseDose(action.doseAmount, action.doseUnit);
-      return joinDetails(dose.ok && formatter.formatDose(dose.value), action.site && strings.terms.sites[action.site]);
+      return joinDetails(
+        dose.ok && formatter.formatDose(dose.value),
+        action.site && strings.terms.sites[action.site],
+      );
     }
     case 'weight':
       return `${formatter.formatNumber(action.weightTenths / 10)} ${action.weightUnit}`;
     case 'sideEffect':
-      return joinDetails(strings.terms.sideEffects[action.sideEffectType], strings.sideEffects.outOfFive(action.severity));
+      return joinDetails(
+        strings.terms.sideEffects[action.sideEffectType],
+        strings.sideEffects.outOfFive(action.severity),
+      );
   }
 }
 
@@ -35,8 +41,13 @@ export function RejectedWatchActions() {
   function describeRejection({ json, reason }: RejectedWatchAction): string {
     const action = parseWatchAction(json);
     if (!action) return text.unreadable;
-    const name = action.kind === 'shot' && medications.find(({ id }) => id === action.medicationId)?.name;
-    const details = joinDetails(name, describeAction(action, formatter), formatter.formatRelativeDateTime(action.performedAt, today));
+    const name =
+      action.kind === 'shot' && medications.find(({ id }) => id === action.medicationId)?.name;
+    const details = joinDetails(
+      name,
+      describeAction(action, formatter),
+      formatter.formatRelativeDateTime(action.performedAt, today),
+    );
     return `${details}. ${text.rejectionReason(reason)}`;
   }
 
@@ -46,7 +57,12 @@ export function RejectedWatchActions() {
       icon={WatchIcon}
       title={text.rejectedTitle}
       message={describeRejection(rejection)}
-      actions={[{ label: strings.common.dismiss, onPress: () => runCommand({ command: dismissRejectedWatchAction(rejection.id) }) }]}
+      actions={[
+        {
+          label: strings.common.dismiss,
+          onPress: () => runCommand({ command: dismissRejectedWatchAction(rejection.id) }),
+        },
+      ]}
     />
   ));
 }

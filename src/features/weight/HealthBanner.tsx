@@ -7,14 +7,23 @@ import { useActions } from '../shared/useActions';
 export function HealthBanner() {
   const { health, device } = useRuntime().services;
   const { runAction } = useActions();
-  const isOff = useDiaryState((state) => state.diary.settings.healthSync && (state.isHealthAccessDenied || state.failedTasks.includes('health')));
+  const isOff = useDiaryState(
+    (state) =>
+      state.diary.settings.healthSync &&
+      (state.isHealthAccessDenied || state.failedTasks.includes('health')),
+  );
   if (!isOff) return null;
   return (
     <Banner
       icon={HeartIcon}
       title={strings.weight.healthOffTitle}
       message={strings.weight.healthOffMessage(strings.terms.healthStore[device.platform])}
-      actions={[{ label: strings.common.openSettings, onPress: () => runAction(() => health.openSettings()) }]}
+      actions={[
+        {
+          label: strings.common.openSettings,
+          onPress: () => runAction(() => health.openSettings()),
+        },
+      ]}
     />
   );
 }

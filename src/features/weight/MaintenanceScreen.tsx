@@ -22,11 +22,16 @@ export function MaintenanceScreen() {
 
 function MaintenanceForm() {
   const { formatWeight } = useFormatter();
-  const { unit, initialText, weightSchema } = useWeightInput(useDiaryField('settings').goalWeightKg);
+  const { unit, initialText, weightSchema } = useWeightInput(
+    useDiaryField('settings').goalWeightKg,
+  );
   const form = useEntryForm({
     defaultValues: { goalWeight: initialText },
     createSchema: () => v.object({ goalWeight: weightSchema }),
-    buildRequest: ({ goalWeight }) => ({ command: enableMaintenanceMode(goalWeight), confirmation: text.maintenanceSaved }),
+    buildRequest: ({ goalWeight }) => ({
+      command: enableMaintenanceMode(goalWeight),
+      confirmation: text.maintenanceSaved,
+    }),
   });
   const goalWeight = useField(form, 'goalWeight');
 

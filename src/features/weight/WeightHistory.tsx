@@ -25,12 +25,22 @@ export function WeightHistory() {
   return (
     <EntryList records={weights} getInstant={getMeasuredAt} describeEntry={describeWeight}>
       <HealthBanner />
-      {latest ? <WeightChartCard weights={weights} latest={latest} /> : <EmptyHistory icon={WeightIcon} {...text.empty} logLabel={text.log} logHref="/log/weight" />}
+      {latest ? (
+        <WeightChartCard weights={weights} latest={latest} />
+      ) : (
+        <EmptyHistory icon={WeightIcon} {...text.empty} logLabel={text.log} logHref="/log/weight" />
+      )}
     </EntryList>
   );
 }
 
-function WeightChartCard({ weights, latest }: { weights: readonly WeightEntry[]; latest: WeightEntry }) {
+function WeightChartCard({
+  weights,
+  latest,
+}: {
+  weights: readonly WeightEntry[];
+  latest: WeightEntry;
+}) {
   const formatter = useFormatter();
   const unit = useWeightUnit();
   const band = useWeightBand();

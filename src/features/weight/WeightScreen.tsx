@@ -34,7 +34,11 @@ function WeightForm({ entry }: { entry: WeightEntry | undefined }) {
   const { unit, initialText, weightSchema } = useWeightInput(entry?.kg ?? null);
   const form = useEntryForm({
     defaultValues: { weight: initialText, measuredAt: entry?.measuredAt ?? now },
-    createSchema: () => v.object({ weight: weightSchema, measuredAt: createPastInstantSchema(clock.getNow(), entry?.measuredAt) }),
+    createSchema: () =>
+      v.object({
+        weight: weightSchema,
+        measuredAt: createPastInstantSchema(clock.getNow(), entry?.measuredAt),
+      }),
     buildRequest: ({ weight: kg, measuredAt }) => ({
       command: saveWeight({ id: entry?.id, kg, measuredAt }),
       confirmation: entry ? strings.common.changesSaved : text.saved(formatWeight(kg, unit)),
@@ -46,15 +50,27 @@ function WeightForm({ entry }: { entry: WeightEntry | undefined }) {
   const describeSync = entry ? text.editStaysHere : text.alsoSavedTo;
 
   return (
-    <FormScreen title={entry ? text.edit : text.log} form={form} deleteRequest={entry && describeWeight(entry).deleteRequest}>
+    <FormScreen
+      title={entry ? text.edit : text.log}
+      form={form}
+      deleteRequest={entry && describeWeight(entry).deleteRequest}
+    >
       <Card>
-        <TextField {...weight} label={text.title} unit={unit} inputMode="decimal" autoFocus={!entry} />
+        <TextField
+          {...weight}
+          label={text.title}
+          unit={unit}
+          inputMode="decimal"
+          autoFocus={!entry}
+        />
         <DateTimeField {...measuredAt} />
         <Divider />
         <BmiRow kg={typedKg.success ? typedKg.output : null} />
       </Card>
       <HealthBanner />
-      {healthSync && <Footnote>{describeSync(strings.terms.healthStore[device.platform])}</Footnote>}
+      {healthSync && (
+        <Footnote>{describeSync(strings.terms.healthStore[device.platform])}</Footnote>
+      )}
     </FormScreen>
   );
 }
@@ -67,8 +83,14 @@ function BmiRow({ kg }: { kg: number | null }) {
       compact
       icon={RulerIcon}
       title={text.bmi(kg === null ? strings.common.noValue : formatBmi(kg, heightCm))}
-      subtitle={heightCm === null ? text.heightMissing : text.atHeight(formatHeight(heightCm, unitSystem))}
-      trailing={<Text variant="label" color="accent">{heightCm === null ? text.setHeight : strings.common.change}</Text>}
+      subtitle={
+        heightCm === null ? text.heightMissing : text.atHeight(formatHeight(heightCm, unitSystem))
+      }
+      trailing={
+        <Text variant="label" color="accent">
+          {heightCm === null ? text.setHeight : strings.common.change}
+        </Text>
+      }
       onPress={() => router.navigate('/settings/units')}
     />
   );

@@ -7,8 +7,13 @@ import { useDiaryState, useFormatter, useWeightUnit } from '@/diary/hooks';
 export function useWeightBand(): (WeightBand & { label: string }) | null {
   const { locale, formatWeight } = useFormatter();
   const unit = useWeightUnit();
-  const goalWeightKg = useDiaryState(({ diary: { settings }, now }) => (isMaintaining(settings, now) ? settings.goalWeightKg : null));
+  const goalWeightKg = useDiaryState(({ diary: { settings }, now }) =>
+    isMaintaining(settings, now) ? settings.goalWeightKg : null,
+  );
   if (goalWeightKg === null) return null;
   const band = getWeightBand(goalWeightKg);
-  return { ...band, label: `${formatWeightAmount(band.minKg, unit, locale.decimalSeparator)}–${formatWeight(band.maxKg, unit)}` };
+  return {
+    ...band,
+    label: `${formatWeightAmount(band.minKg, unit, locale.decimalSeparator)}–${formatWeight(band.maxKg, unit)}`,
+  };
 }

@@ -19,7 +19,10 @@ export function useWeightEntry(): (entry: WeightEntry) => EntryView {
       deleteCommand: deleteWeight(id),
       icon: source === 'health' ? HeartIcon : WeightIcon,
       title: formatter.formatRelativeDateTime(measuredAt, today),
-      subtitle: source === 'health' ? strings.weight.fromHealthStore(strings.terms.healthStore[platform]) : strings.weight.enteredByYou,
+      subtitle:
+        source === 'health'
+          ? strings.weight.fromHealthStore(strings.terms.healthStore[platform])
+          : strings.weight.enteredByYou,
       value: formatter.formatWeight(kg, unit),
     });
 }

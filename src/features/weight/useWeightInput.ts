@@ -8,6 +8,16 @@ export function useWeightInput(initialKg: number | null) {
   const formatter = useFormatter();
   // Fixed at mount, so that changing units from within the form cannot reinterpret typed digits.
   const [unit] = useState(useWeightUnit());
-  const original = initialKg === null ? undefined : { kg: initialKg, text: formatWeightAmount(initialKg, unit, formatter.locale.decimalSeparator) };
-  return { unit, initialText: original?.text ?? '', weightSchema: createWeightSchema(unit, formatter, original) };
+  const original =
+    initialKg === null
+      ? undefined
+      : {
+          kg: initialKg,
+          text: formatWeightAmount(initialKg, unit, formatter.locale.decimalSeparator),
+        };
+  return {
+    unit,
+    initialText: original?.text ?? '',
+    weightSchema: createWeightSchema(unit, formatter, original),
+  };
 }

@@ -17,7 +17,11 @@ interface WidgetLinkProps extends Pick<WidgetProps, 'onOpenUrl'> {
 }
 
 function WidgetLink({ url, onOpenUrl, ...props }: WidgetLinkProps) {
-  return onOpenUrl ? <Pressable {...props} role="link" onPress={() => onOpenUrl(url)} /> : <View {...props} />;
+  return onOpenUrl ? (
+    <Pressable {...props} role="link" onPress={() => onOpenUrl(url)} />
+  ) : (
+    <View {...props} />
+  );
 }
 
 /** The layout of the small widget, and of every size while a notice is displayed. */
@@ -28,10 +32,14 @@ export function WidgetSummary(props: WidgetProps) {
     <WidgetLink url={url} onOpenUrl={props.onOpenUrl} style={styles.summary}>
       <Row gap="xs">
         <Icon icon={icon} color={tone} size={14} />
-        <Text variant="smallLabel" color={tone} numberOfLines={1}>{title}</Text>
+        <Text variant="smallLabel" color={tone} numberOfLines={1}>
+          {title}
+        </Text>
       </Row>
       <View>
-        <Text variant="figure" style={styles.headline}>{headline}</Text>
+        <Text variant="figure" style={styles.headline}>
+          {headline}
+        </Text>
         <Text variant="smallLabel">{detail}</Text>
       </View>
       <Text variant="caption">{footer}</Text>
@@ -39,21 +47,41 @@ export function WidgetSummary(props: WidgetProps) {
   );
 }
 
-export function WidgetCountdown({ countdown, ringSize, ...props }: Omit<WidgetProps, 'display'> & { countdown: Countdown; ringSize: number }) {
+export function WidgetCountdown({
+  countdown,
+  ringSize,
+  ...props
+}: Omit<WidgetProps, 'display'> & { countdown: Countdown; ringSize: number }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { medication, entry } = countdown;
   const { tone, title, headline, url } = describeCountdown(countdown, props);
   return (
     <Row wrap gap="lg">
-      <Ring size={ringSize} progress={entry.progress} value={entry.ringValue} caption={entry.ringUnit} colors={getRingColors(colors, tone)} />
+      <Ring
+        size={ringSize}
+        progress={entry.progress}
+        value={entry.ringValue}
+        caption={entry.ringUnit}
+        colors={getRingColors(colors, tone)}
+      />
       <Cell minWidth={116}>
-        <Text variant="heading" numberOfLines={1}>{title}</Text>
-        {typeof headline !== 'string' && <Text variant="heading" color="accent">{headline}</Text>}
+        <Text variant="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {typeof headline !== 'string' && (
+          <Text variant="heading" color="accent">
+            {headline}
+          </Text>
+        )}
         <Text variant="smallLabel">{entry.dueLine}</Text>
-        <Text variant="caption">{props.showsNames ? medication.lastLineWithSite : medication.lastLine}</Text>
+        <Text variant="caption">
+          {props.showsNames ? medication.lastLineWithSite : medication.lastLine}
+        </Text>
         <WidgetLink url={url} onOpenUrl={props.onOpenUrl} style={styles.button}>
-          <Text variant="smallLabel" color="onAccent">{medication.logLabel}</Text>
+          <Text variant="smallLabel" color="onAccent">
+            {medication.logLabel}
+          </Text>
         </WidgetLink>
       </Cell>
     </Row>
@@ -72,7 +100,11 @@ export function MediumWidget(props: WidgetProps) {
   const { display } = props;
   return (
     <Card style={useStyles().medium}>
-      {display.kind === 'countdowns' ? <WidgetCountdown {...props} countdown={display.countdowns[0]} ringSize={118} /> : <WidgetSummary {...props} />}
+      {display.kind === 'countdowns' ? (
+        <WidgetCountdown {...props} countdown={display.countdowns[0]} ringSize={118} />
+      ) : (
+        <WidgetSummary {...props} />
+      )}
     </Card>
   );
 }
@@ -82,5 +114,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   medium: { minHeight: 168, justifyContent: 'center' },
   summary: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
   headline: { fontSize: 24 },
-  button: { minHeight: MIN_TARGET_SIZE, marginTop: spacing.sm, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.accent },
+  button: {
+    minHeight: MIN_TARGET_SIZE,
+    marginTop: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -18,14 +18,32 @@ export function LockScreenWidgets(props: WidgetProps) {
     <View style={styles.lockScreen}>
       <Row gap="xs">
         <Icon icon={icon} color="onHeader" size={14} />
-        <Text variant="smallLabel" color="onHeader">{summary}</Text>
+        <Text variant="smallLabel" color="onHeader">
+          {summary}
+        </Text>
       </Row>
       <Row wrap>
-        {entry ? <Ring size={58} progress={entry.progress} value={entry.ringValue} caption={entry.ringUnit} colors={ringColors} /> : <Icon icon={icon} color="onHeader" size={32} />}
+        {entry ? (
+          <Ring
+            size={58}
+            progress={entry.progress}
+            value={entry.ringValue}
+            caption={entry.ringUnit}
+            colors={ringColors}
+          />
+        ) : (
+          <Icon icon={icon} color="onHeader" size={32} />
+        )}
         <View style={styles.rectangular}>
-          <Text variant="smallLabel" color="onHeader" numberOfLines={1}>{title}</Text>
-          <Text variant="heading" color="onHeader">{headline}</Text>
-          <Text variant="caption" color="onHeader">{detail}</Text>
+          <Text variant="smallLabel" color="onHeader" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="heading" color="onHeader">
+            {headline}
+          </Text>
+          <Text variant="caption" color="onHeader">
+            {detail}
+          </Text>
         </View>
       </Row>
     </View>
@@ -33,6 +51,15 @@ export function LockScreenWidgets(props: WidgetProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  lockScreen: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.header },
+  lockScreen: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.header,
+  },
   rectangular: { maxWidth: '100%' },
 }));

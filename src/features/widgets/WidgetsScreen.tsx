@@ -20,7 +20,11 @@ export function WidgetsScreen() {
   const snapshot = buildSnapshot(useDiary(), now, useFormatter());
   const display = selectDisplay(snapshot, now);
   const isIphone = platform === 'ios';
-  const homeScreenProps = { display, showsNames: isIphone || snapshot.showsNames, hasTimer: isIphone };
+  const homeScreenProps = {
+    display,
+    showsNames: isIphone || snapshot.showsNames,
+    hasTimer: isIphone,
+  };
 
   return (
     <PlusGate feature="widgets">
@@ -35,8 +39,18 @@ export function WidgetsScreen() {
           <MedicationNamesRow />
         </ListCard>
         <Card title={text.howToAdd}>
-          <ListRow compact icon={LayoutGridIcon} title={text.homeScreen} subtitle={text.homeScreenSteps[platform]} />
-          <ListRow compact icon={LockIcon} title={text.lockScreen} subtitle={text.lockScreenSteps[platform]} />
+          <ListRow
+            compact
+            icon={LayoutGridIcon}
+            title={text.homeScreen}
+            subtitle={text.homeScreenSteps[platform]}
+          />
+          <ListRow
+            compact
+            icon={LockIcon}
+            title={text.lockScreen}
+            subtitle={text.lockScreenSteps[platform]}
+          />
         </Card>
       </Screen>
     </PlusGate>

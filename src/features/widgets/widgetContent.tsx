@@ -39,18 +39,24 @@ export function LiveTimer({ until }: { until: Instant }) {
   }, [clock]);
 
   const secondCount = Math.max(0, Math.ceil((until - now) / 1000));
-  const minutesAndSeconds = [Math.floor(secondCount / 60) % 60, secondCount % 60].map((part) => String(part).padStart(2, '0'));
+  const minutesAndSeconds = [Math.floor(secondCount / 60) % 60, secondCount % 60].map((part) =>
+    String(part).padStart(2, '0'),
+  );
   return [Math.floor(secondCount / 3600), ...minutesAndSeconds].join(':');
 }
 
-export function describeCountdown({ medication, entry }: Countdown, { showsNames, hasTimer = true }: Omit<WidgetProps, 'display'>): WidgetContent {
+export function describeCountdown(
+  { medication, entry }: Countdown,
+  { showsNames, hasTimer = true }: Omit<WidgetProps, 'display'>,
+): WidgetContent {
   const isMissed = entry.phase === 'notLogged';
   return {
     ...entry,
     icon: isMissed ? ClockIcon : ROUTE_ICONS[medication.route],
     tone: isMissed ? 'notice' : 'accent',
     title: showsNames ? joinDetails(medication.name, medication.doseText) : entry.title,
-    headline: entry.phase === 'shotDay' && hasTimer ? <LiveTimer until={entry.dueAt} /> : entry.headline,
+    headline:
+      entry.phase === 'shotDay' && hasTimer ? <LiveTimer until={entry.dueAt} /> : entry.headline,
     url: medication.logUrl,
   };
 }
@@ -59,6 +65,17 @@ export function describeCountdown({ medication, entry }: Countdown, { showsNames
 export function describeDisplay({ display, ...options }: WidgetProps): WidgetContent {
   if (display.kind === 'countdowns') return describeCountdown(display.countdowns[0], options);
   const frame = { icon: DropletIcon, tone: 'accent', title: strings.common.appName } as const;
-  if (display.kind === 'noData') return { ...frame, ...strings.snapshot.noData, footer: '', summary: strings.snapshot.noData.headline, url: HOME_URL };
-  return { ...frame, ...display.notice, icon: display.notice.kind === 'withoutPlus' ? LockIcon : DropletIcon };
+  if (display.kind === 'noData')
+    return {
+      ...frame,
+      ...strings.snapshot.noData,
+      footer: '',
+      summary: strings.snapshot.noData.headline,
+      url: HOME_URL,
+    };
+  return {
+    ...frame,
+    ...display.notice,
+    icon: display.notice.kind === 'withoutPlus' ? LockIcon : DropletIcon,
+  };
 }
