@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { ANDROID_WIDGETS, WIDGET_FONTS } from '../native/androidWidgets/definitions';
+import { getLaunchOptions } from './chromium';
 
 const BUNDLE_PATH = 'dist/widgetPickerPage.js';
 
@@ -21,7 +22,7 @@ function buildFontFaces(): string {
 }
 
 async function writePreviews(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage({ deviceScaleFactor: 3 });
     page.on('pageerror', console.error);
