@@ -19,7 +19,8 @@ export function createBillingStandIn(phone: PhoneStore, clock: Clock): BillingSt
   function readStatus(): PlusStatus {
     const { subscription } = phone.getState();
     const isActive = subscription !== null && clock.getNow() < subscription.expiresAt;
-    return isActive ? { isActive, ...subscription } : { isActive, isTrial: false, expiresAt: null };
+    const period = isActive ? subscription : { isTrial: false, expiresAt: null };
+    return { isActive, ...period, willRenew: false };
   }
 
   function setSubscription(isTrial: boolean, durationMs: number): PlusStatus {

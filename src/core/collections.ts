@@ -64,6 +64,7 @@ export const EMPTY_DIARY: Diary = {
     freeMedicationId: null,
     plusActive: false,
     plusExpiresAt: null,
+    plusRenews: false,
   },
   device: {
     onboardingCompleted: false,

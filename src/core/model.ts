@@ -151,6 +151,8 @@ export interface Settings {
   readonly plusActive: boolean;
   /** Kept after Plus ends, to validate watch actions that arrive late. */
   readonly plusExpiresAt: Instant | null;
+  /** Whether the subscription is set to renew at `plusExpiresAt`. Never exported or imported. */
+  readonly plusRenews: boolean;
 }
 
 /** Identifies one reminder of one scheduled dose. */

@@ -1,4 +1,4 @@
-import type { Instant } from './calendar';
+import { HOUR_MS, type Instant } from './calendar';
 import type { Diary, Medication, Settings } from './model';
 
 export const PLUS_FEATURES = [
@@ -15,9 +15,19 @@ export const PLUS_FEATURES = [
 /** `PLUS_FEATURES` is the one table of what is paid. Commands and screens both ask `canUseFeature`. */
 export type PlusFeature = (typeof PLUS_FEATURES)[number];
 
+/** A closed or offline app learns of a renewal only after `plusExpiresAt`. */
+const RENEWAL_LEEWAY_MS = 3 * 24 * HOUR_MS;
+
+/** When Plus ends unless the store reports otherwise, or null if no expiry is known. */
+export function getPlusEnd({ plusActive, plusExpiresAt, plusRenews }: Settings): Instant | null {
+  if (plusExpiresAt === null) return null;
+  return plusActive && plusRenews ? plusExpiresAt + RENEWAL_LEEWAY_MS : plusExpiresAt;
+}
+
 /** Valid for past instants too, because `plusExpiresAt` outlives the subscription. */
 export function isPlusActive(settings: Settings, instant: Instant): boolean {
-  return settings.plusExpiresAt === null ? settings.plusActive : instant < settings.plusExpiresAt;
+  const plusEnd = getPlusEnd(settings);
+  return plusEnd === null ? settings.plusActive : instant < plusEnd;
 }
 
 export function canUseFeature(feature: PlusFeature, settings: Settings, instant: Instant): boolean {

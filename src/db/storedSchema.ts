@@ -116,6 +116,7 @@ export const settingsSchema: Schema<Settings> = v.object({
   freeMedicationId: v.nullable(text),
   plusActive: flag,
   plusExpiresAt: v.nullable(number),
+  plusRenews: flag,
 });
 
 export const deviceStateSchema: Schema<DeviceState> = v.object({

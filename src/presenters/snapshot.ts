@@ -20,7 +20,7 @@ import {
   type SnapshotNoticeKind,
   type SnapshotWatchData,
 } from '@/core/snapshot';
-import { canUseFeature } from '@/core/tiers';
+import { canUseFeature, getPlusEnd } from '@/core/tiers';
 import { convertFromKg, getWeightRange, getWeightUnit } from '@/core/weight';
 import type { Formatter } from '@/i18n/formatter';
 import { strings } from '@/i18n/strings';
@@ -63,12 +63,11 @@ function buildNotices(diary: Diary, now: Instant): SnapshotNotice[] {
   if (!canUseFeature('widgets', diary.settings, now)) return [createNotice('withoutPlus', 0)];
 
   const horizon = getStartOfDay(addCalendarDays(toLocalDate(now), SNAPSHOT_HORIZON_DAYS));
-  const { plusExpiresAt } = diary.settings;
+  const plusEnd = getPlusEnd(diary.settings);
   const notices: SnapshotNotice[] = [];
   if (!diary.medications.some(({ active }) => active))
     notices.push(createNotice('noMedication', 0));
-  if (plusExpiresAt !== null && plusExpiresAt < horizon)
-    notices.push(createNotice('withoutPlus', plusExpiresAt));
+  if (plusEnd !== null && plusEnd < horizon) notices.push(createNotice('withoutPlus', plusEnd));
   return [...notices, createNotice('expired', horizon)];
 }
 

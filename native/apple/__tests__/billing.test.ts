@@ -6,8 +6,13 @@ jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
 const PRODUCT_ID = 'app.injectiondiary.plus';
 const OFFER = { price: '19,99 €', periodUnit: 'year', periodCount: 1, isTrialAvailable: true };
-const ACTIVE_STATUS = { isActive: true, isTrial: true, expiresAt: 1_800_000_000_000 };
-const INACTIVE_STATUS = { isActive: false, isTrial: false, expiresAt: null };
+const ACTIVE_STATUS = {
+  isActive: true,
+  isTrial: true,
+  expiresAt: 1_800_000_000_000,
+  willRenew: true,
+};
+const INACTIVE_STATUS = { isActive: false, isTrial: false, expiresAt: null, willRenew: false };
 
 let store;
 let billing;

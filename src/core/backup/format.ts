@@ -39,7 +39,7 @@ export type BackupCollections = {
   readonly [Name in CollectionName]: readonly BackupRecordByCollection[Name][];
 };
 
-export type BackupSettings = Partial<Omit<Settings, 'plusActive' | 'plusExpiresAt'>>;
+export type BackupSettings = Partial<Omit<Settings, 'plusActive' | 'plusExpiresAt' | 'plusRenews'>>;
 
 /** The contents of a valid file, with the records in file order. */
 export interface Backup extends BackupCollections {

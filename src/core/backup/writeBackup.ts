@@ -86,7 +86,7 @@ export async function writeBackup(
   const members = [
     `"schemaVersion": ${BACKUP_VERSION}`,
     `"exportedAt": "${formatInstant(now)}"`,
-    `"settings": ${JSON.stringify({ ...diary.settings, plusExpiresAt })}`,
+    `"settings": ${JSON.stringify({ ...diary.settings, plusExpiresAt, plusRenews: undefined })}`,
   ];
   const mapInBatches = createBatchMapper(countRecords(diary), onProgress);
   for (const name of COLLECTION_NAMES)

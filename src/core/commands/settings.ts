@@ -57,14 +57,14 @@ export function recordExport(): Command {
 /** Keeps the purchase, and the ids that stop a redelivered watch action from restoring an entry. */
 export function clearDiary(): Command {
   return ({ diary }) => {
-    const { plusActive, plusExpiresAt } = diary.settings;
+    const { plusActive, plusExpiresAt, plusRenews } = diary.settings;
     const { plusIsTrial, processedWatchActionIds } = diary.device;
     const removals: DiaryChange = Object.fromEntries(
       COLLECTION_NAMES.map((name) => [name, { removed: diary[name] }]),
     );
     return {
       ...removals,
-      settings: { ...EMPTY_DIARY.settings, plusActive, plusExpiresAt },
+      settings: { ...EMPTY_DIARY.settings, plusActive, plusExpiresAt, plusRenews },
       device: { ...EMPTY_DIARY.device, plusIsTrial, processedWatchActionIds },
     };
   };

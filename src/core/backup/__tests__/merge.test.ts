@@ -93,6 +93,15 @@ describe('Plus', () => {
     expect(app.diary.settings).toMatchObject({ plusActive: false, plusExpiresAt: null });
   });
 
+  test('a file does not set it to renew', async () => {
+    const app = await launchApp();
+    await importText(
+      app,
+      editSample((file) => (file.settings.plusRenews = true)),
+    );
+    expect(app.diary.settings.plusRenews).toBe(false);
+  });
+
   test('a file does not end it', async () => {
     const app = await launchApp();
     await app.activatePlus();
