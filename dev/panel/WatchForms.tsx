@@ -50,7 +50,7 @@ export function WatchShotForm({
 export function WatchWeightForm({ data, onSend }: WatchFormProps) {
   const createEnvelope = useEnvelope();
   const { weightUnit, decimalSeparator } = data;
-  const [weightTenths, setWeightTenths] = useState(data.lastWeightTenths ?? 800);
+  const [weightTenths, setWeightTenths] = useState(data.initialWeightTenths);
   return (
     <>
       <WatchText variant="figure" align="center">

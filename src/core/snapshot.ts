@@ -50,6 +50,8 @@ export interface SnapshotMedication {
   readonly lastLine: string;
   /** "Last: Mon 4 Jan · Left thigh". */
   readonly lastLineWithSite: string;
+  /** "Shot day" or "Dose day", the title of the Smart Stack card. */
+  readonly shotDayTitle: string;
   /** "Log Shot" or "Log Dose". */
   readonly logLabel: string;
   readonly logUrl: string;
@@ -84,8 +86,8 @@ export interface SnapshotWatchData {
   readonly suggestedSite: InjectionSite;
   readonly sideEffectTypes: readonly SnapshotOption[];
   readonly weightUnit: WeightUnit;
-  /** Weights are integer tenths of `weightUnit`. */
-  readonly lastWeightTenths: number | null;
+  /** The last weight, or a default. Weights are integer tenths of `weightUnit`. */
+  readonly initialWeightTenths: number;
   readonly minWeightTenths: number;
   readonly maxWeightTenths: number;
   readonly decimalSeparator: string;

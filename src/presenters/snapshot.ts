@@ -21,11 +21,14 @@ import {
   type SnapshotWatchData,
 } from '@/core/snapshot';
 import { canUseFeature, getPlusEnd } from '@/core/tiers';
-import { convertFromKg, getWeightRange, getWeightUnit } from '@/core/weight';
+import { convertFromKg, getWeightRange, getWeightUnit, type WeightUnit } from '@/core/weight';
 import type { Formatter } from '@/i18n/formatter';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 import { buildSnapshotEntries } from './snapshotEntries';
+
+/** Where the watch's crown starts if no weight has been logged. */
+const DEFAULT_WEIGHTS: Record<WeightUnit, number> = { kg: 80, lb: 175 };
 
 function buildMedication(
   diary: Diary,
@@ -48,6 +51,7 @@ function buildMedication(
     doseUnit: medication.dose.unit,
     lastLine,
     lastLineWithSite: joinDetails(lastLine, lastShot?.site && strings.terms.sites[lastShot.site]),
+    shotDayTitle: strings.terms.shotDay[medication.route],
     logLabel: strings.terms.logShot[medication.route],
     logUrl: getLogShotUrl(medication.id),
     entries: buildSnapshotEntries({ medication, nextDueDate, lastLine, formatter }, today),
@@ -75,6 +79,9 @@ function buildWatchData(diary: Diary, now: Instant, formatter: Formatter): Snaps
   const weightUnit = getWeightUnit(diary.settings.unitSystem);
   const { min, max } = getWeightRange(weightUnit);
   const lastWeight = canUseFeature('watch', diary.settings, now) ? diary.weights.at(-1) : undefined;
+  const initialWeight = lastWeight
+    ? convertFromKg(lastWeight.kg, weightUnit)
+    : DEFAULT_WEIGHTS[weightUnit];
   return {
     sites: INJECTION_SITES.map((key) => ({ key, label: strings.terms.sites[key] })),
     suggestedSite: getSiteUsage(diary.shots).leastRecentSite,
@@ -83,7 +90,7 @@ function buildWatchData(diary: Diary, now: Instant, formatter: Formatter): Snaps
       label: strings.terms.sideEffects[key],
     })),
     weightUnit,
-    lastWeightTenths: lastWeight ? Math.round(convertFromKg(lastWeight.kg, weightUnit) * 10) : null,
+    initialWeightTenths: Math.round(Math.min(max, Math.max(min, initialWeight)) * 10),
     minWeightTenths: Math.round(min * 10),
     maxWeightTenths: Math.round(max * 10),
     decimalSeparator: formatter.locale.decimalSeparator,
