@@ -3,6 +3,7 @@ const modulePathIgnorePatterns = ['<rootDir>/(dev/)?dist/'];
 
 const nodeProject = {
   testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: ['node_modules/(?!(d3-.*|internmap|expo/virtual)/)'],
   moduleNameMapper,
   modulePathIgnorePatterns,

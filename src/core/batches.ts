@@ -5,17 +5,17 @@ export type BatchMapper = ReturnType<typeof createBatchMapper>;
 
 const BATCH_SIZE = 500;
 
-/** Returns an asynchronous `map`. Its calls together process `totalCount` items. */
+/** Returns a function that maps a list batch by batch. Its calls process `totalCount` items in all. */
 export function createBatchMapper(totalCount: number, onProgress?: ProgressListener) {
   let finishedCount = 0;
-  return async function mapInBatches<Item, Output>(
+  return async function mapBatches<Item, Output>(
     items: readonly Item[],
-    mapItem: (item: Item, index: number) => Output,
+    mapBatch: (batch: Item[], startIndex: number) => Output,
   ): Promise<Output[]> {
     const outputs: Output[] = [];
-    for (let start = 0; start < items.length; start += BATCH_SIZE) {
-      const batch = items.slice(start, start + BATCH_SIZE);
-      outputs.push(...batch.map((item, offset) => mapItem(item, start + offset)));
+    for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+      const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+      outputs.push(mapBatch(batch, startIndex));
       finishedCount += batch.length;
       await onProgress?.(finishedCount / totalCount);
     }

@@ -41,6 +41,7 @@ export { default as SkipForwardIcon } from 'lucide-react-native/icons/skip-forwa
 export { default as SlidersHorizontalIcon } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as SparklesIcon } from 'lucide-react-native/icons/sparkles';
 export { default as SyringeIcon } from 'lucide-react-native/icons/syringe';
+export { default as TableIcon } from 'lucide-react-native/icons/table';
 export { default as TargetIcon } from 'lucide-react-native/icons/target';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash-2';
 export { default as WatchIcon } from 'lucide-react-native/icons/watch';

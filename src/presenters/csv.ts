@@ -13,20 +13,21 @@ const LINE_END = '\r\n';
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 const COLUMNS = Object.keys(strings.csv.headings) as CsvColumn[];
 
-function formatLine(row: CsvRow): string {
-  return unparse([COLUMNS.map((column) => row[column])], { escapeFormulae: FORMULA_PATTERN });
+function formatRows(rows: readonly CsvRow[]): string {
+  if (rows.length === 0) return '';
+  const cells = rows.map((row) => COLUMNS.map((column) => row[column]));
+  return unparse(cells, { escapeFormulae: FORMULA_PATTERN, newline: LINE_END }) + LINE_END;
 }
 
 function formatCollection<Name extends CollectionName>(
   diary: Diary,
   name: Name,
   rowBuilders: RowBuilders,
-  mapInBatches: BatchMapper,
+  mapBatches: BatchMapper,
 ): Promise<string[]> {
-  return mapInBatches(getRecords(diary, name), (record) => {
-    const row = rowBuilders[name](record);
-    return row ? formatLine(row) + LINE_END : '';
-  });
+  return mapBatches(getRecords(diary, name), (records) =>
+    formatRows(records.flatMap((record) => rowBuilders[name](record) ?? [])),
+  );
 }
 
 /** One table of every entry, grouped by kind and oldest first within a kind. */
@@ -36,9 +37,9 @@ export async function buildCsv(
   onProgress?: ProgressListener,
 ): Promise<string> {
   const rowBuilders = createRowBuilders(diary, formatter);
-  const mapInBatches = createBatchMapper(countRecords(diary), onProgress);
-  let text = BYTE_ORDER_MARK + formatLine(strings.csv.headings) + LINE_END;
+  const mapBatches = createBatchMapper(countRecords(diary), onProgress);
+  let text = BYTE_ORDER_MARK + formatRows([strings.csv.headings]);
   for (const name of COLLECTION_NAMES)
-    text += (await formatCollection(diary, name, rowBuilders, mapInBatches)).join('');
+    text += (await formatCollection(diary, name, rowBuilders, mapBatches)).join('');
   return text;
 }

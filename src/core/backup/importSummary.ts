@@ -1,12 +1,13 @@
 import { dequal } from 'dequal/lite';
 import { groupByKey, indexById } from '../arrays';
-import { getStartOfDay, type Instant } from '../calendar';
+import type { Instant } from '../calendar';
 import { getRecordChange, type DiaryChange } from '../change';
 import { COLLECTION_NAMES } from '../collections';
 import { isInFuture } from '../commands/guards';
 import { normalizeSchedule } from '../commands/medications';
 import type { CollectionName, Diary, Medication } from '../model';
 import { isTaken } from '../shots';
+import { listEntryInstants } from './entryInstants';
 import type { Backup } from './format';
 
 export interface RecordCounts {
@@ -67,13 +68,7 @@ function countUnlinkedEntries(backup: Backup, diary: Diary): number {
 }
 
 function countFutureEntries(backup: Backup, now: Instant): number {
-  return [
-    ...backup.shots.map((shot) => shot.takenAt),
-    ...backup.weights.map((entry) => entry.measuredAt),
-    ...backup.sideEffects.map((entry) => entry.occurredAt),
-    ...backup.metricEntries.map((entry) => entry.recordedAt),
-    ...backup.nutrition.map((entry) => getStartOfDay(entry.date)),
-  ].filter((instant) => isInFuture(instant, now)).length;
+  return listEntryInstants(backup).filter((instant) => isInFuture(instant, now)).length;
 }
 
 function countDuplicateDoses(change: DiaryChange, diary: Diary): number {

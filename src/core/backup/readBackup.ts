@@ -51,9 +51,13 @@ function assertBackupShape(root: unknown): asserts root is UnreadCollections {
   }
 }
 
-function readCollection(collection: CollectionName, inputs: unknown[], mapInBatches: BatchMapper) {
+async function readCollection(
+  collection: CollectionName,
+  inputs: unknown[],
+  mapBatches: BatchMapper,
+) {
   const firstIndexById = new Map<string, number>();
-  return mapInBatches(inputs, (input, index) => {
+  function readRecord(input: unknown, index: number) {
     const id = isJsonObject(input) ? (parseId(input.id) ?? null) : null;
     const location = { collection, index, id };
     const record = RECORD_READERS[collection](input, location);
@@ -62,7 +66,11 @@ function readCollection(collection: CollectionName, inputs: unknown[], mapInBatc
       throw new BackupError({ kind: 'duplicateId', record: location, firstIndex });
     firstIndexById.set(record.id, index);
     return record;
-  });
+  }
+  const batches = await mapBatches(inputs, (batch, startIndex) =>
+    batch.map((input, offset) => readRecord(input, startIndex + offset)),
+  );
+  return batches.flat();
 }
 
 /** Validates all that does not depend on the diary. Rejects with `BackupError` and nothing else. */
@@ -71,9 +79,9 @@ export async function readBackup(text: string, onProgress?: ProgressListener): P
   assertBackupShape(root);
   const { settings } = parseFields(rootSchema, root, null);
 
-  const mapInBatches = createBatchMapper(countRecords(root), onProgress);
+  const mapBatches = createBatchMapper(countRecords(root), onProgress);
   const collections: Partial<Record<CollectionName, unknown>> = {};
   for (const name of COLLECTION_NAMES)
-    collections[name] = await readCollection(name, root[name], mapInBatches);
+    collections[name] = await readCollection(name, root[name], mapBatches);
   return { ...(collections as BackupCollections), settings };
 }

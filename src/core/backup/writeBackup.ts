@@ -68,13 +68,13 @@ const RECORD_WRITERS: { [Name in CollectionName]: RecordWriter<RecordByCollectio
 async function writeCollection<Name extends CollectionName>(
   diary: Diary,
   name: Name,
-  mapInBatches: BatchMapper,
+  mapBatches: BatchMapper,
 ): Promise<string> {
   const writeRecord: RecordWriter<RecordByCollection[Name]> = RECORD_WRITERS[name];
-  const lines = await mapInBatches(getRecords(diary, name), (record) =>
-    JSON.stringify(writeRecord(record, diary)),
+  const batches = await mapBatches(getRecords(diary, name), (records) =>
+    records.map((record) => `    ${JSON.stringify(writeRecord(record, diary))}`).join(',\n'),
   );
-  return lines.length === 0 ? '[]' : `[\n    ${lines.join(',\n    ')}\n  ]`;
+  return batches.length === 0 ? '[]' : `[\n${batches.join(',\n')}\n  ]`;
 }
 
 export async function writeBackup(
@@ -88,8 +88,8 @@ export async function writeBackup(
     `"exportedAt": "${formatInstant(now)}"`,
     `"settings": ${JSON.stringify({ ...diary.settings, plusExpiresAt, plusRenews: undefined })}`,
   ];
-  const mapInBatches = createBatchMapper(countRecords(diary), onProgress);
+  const mapBatches = createBatchMapper(countRecords(diary), onProgress);
   for (const name of COLLECTION_NAMES)
-    members.push(`"${name}": ${await writeCollection(diary, name, mapInBatches)}`);
+    members.push(`"${name}": ${await writeCollection(diary, name, mapBatches)}`);
   return `{\n  ${members.join(',\n  ')}\n}\n`;
 }

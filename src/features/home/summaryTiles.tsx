@@ -10,9 +10,10 @@ import { Text } from '@/design/Text';
 import { useDiaryField, useFormatter, useToday, useWeightUnit } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
+import { describeWeightChange } from '@/presenters/describeWeightChange';
+import { getSymptomLabel } from '@/presenters/symptomLabel';
 import { openHistoryTab, type HistoryTab } from '../history/historyTabs';
-import { getSymptomLabel, useSymptoms } from '../sideEffects/useSymptoms';
-import { describeWeightChange } from '../weight/describeWeightChange';
+import { useSymptoms } from '../sideEffects/useSymptoms';
 
 interface SummaryTileProps {
   readonly title: string;

@@ -12,6 +12,8 @@ const PUSHED_ROUTES = [
   'settings/reminders',
   'settings/widgets',
   'settings/watch',
+  'settings/export',
+  'settings/delete',
 ];
 const MODAL_ROUTES = [
   'log/shot',
@@ -59,6 +61,7 @@ export function RootStack() {
       <Stack.Protected guard={!isOnboarded && isDisclaimerAccepted}>
         <Stack.Screen name="onboarding/setup" />
       </Stack.Protected>
+      <Stack.Screen name="settings/import" />
       {PUBLIC_ROUTES.map((name) => (
         <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
       ))}

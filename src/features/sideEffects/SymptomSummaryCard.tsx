@@ -9,8 +9,8 @@ import { Text } from '@/design/Text';
 import { createThemedStyles } from '@/design/theme';
 import { useDiaryField, useFormatter, useMainRoute } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
+import { getSymptomLabel } from '@/presenters/symptomLabel';
 import { useChartRange } from '../charts/useChartRange';
-import { getSymptomLabel } from './useSymptoms';
 
 const text = strings.sideEffects;
 const COLLAPSED_TYPE_COUNT = 4;

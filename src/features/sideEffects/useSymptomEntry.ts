@@ -4,8 +4,8 @@ import type { Symptom } from '@/core/symptoms';
 import { ActivityIcon } from '@/design/icons';
 import { useFormatter, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
+import { getSymptomLabel } from '@/presenters/symptomLabel';
 import { createEntryView, type EntryView } from '../history/entryView';
-import { getSymptomLabel } from './useSymptoms';
 
 export function useSymptomEntry(): (symptom: Symptom) => EntryView {
   const formatter = useFormatter();

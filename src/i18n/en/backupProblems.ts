@@ -49,7 +49,8 @@ export const backupProblems = {
     csv: `This is a CSV spreadsheet, which cannot be imported. ${CHOOSE_BACKUP}`,
     pdf: `This is a PDF, which cannot be imported. ${CHOOSE_BACKUP}`,
     notJson: `This file is not JSON text saved as UTF-8. ${CHOOSE_BACKUP}`,
-    malformedJson: 'This file is cut off or damaged. Download or export the backup again.',
+    malformedJson:
+      'This file is cut off or damaged, so it is not valid JSON. Download or export the backup again.',
     notBackup: 'This JSON file is not an Injection Diary backup. It may be from another app.',
   } satisfies Record<FileProblemKind, string>,
   unknownVersion: (version: string) =>

@@ -1,4 +1,5 @@
 // The English catalogue, one file per area. A key names its message, with or without parameters.
+export { backup } from './backup';
 export { backupProblems } from './backupProblems';
 export { common } from './common';
 export { csv } from './csv';
@@ -13,6 +14,7 @@ export { nutrition } from './nutrition';
 export { onboarding } from './onboarding';
 export { plus } from './plus';
 export { reminders } from './reminders';
+export { report } from './report';
 export { settings } from './settings';
 export { shell } from './shell';
 export { shots } from './shots';

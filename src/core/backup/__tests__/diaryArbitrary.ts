@@ -4,6 +4,7 @@ import { CATALOG } from '@/core/catalog';
 import { normalizeSchedule } from '@/core/commands/medications';
 import { formatScaledInteger } from '@/core/decimal';
 import { DOSE_UNITS } from '@/core/dose';
+import { HEIGHT_CM_LIMITS } from '@/core/limits';
 import * as model from '@/core/model';
 import { alignToWeekday } from '@/core/schedule/dueDates';
 import { createDose } from '../../../../test/builders';
@@ -113,7 +114,7 @@ export const collectionsArbitrary = fc.record({
 
 /** The settings that a backup restores. */
 export const settingsArbitrary = fc.record({
-  heightCm: fc.option(hundredths(50, 275)),
+  heightCm: fc.option(hundredths(HEIGHT_CM_LIMITS.min, HEIGHT_CM_LIMITS.max)),
   unitSystem: oneOf(model.UNIT_SYSTEMS),
   nutritionEnabled: fc.boolean(),
   maintenanceMode: fc.boolean(),
