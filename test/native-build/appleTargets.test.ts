@@ -4,7 +4,7 @@ import { XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
 import { PROJECT_ROOT } from './expoCli';
 import { getPrebuildDirectory, readPrebuildFile, TEST_APPLE_TEAM_ID } from './prebuild';
-import { readSwiftConstant } from './swiftSource';
+import { readSwiftConstant, SWIFT_FILES } from './swiftSource';
 
 const APP_TARGET = 'InjectionDiary';
 
@@ -58,6 +58,20 @@ test.each([
   const directories = findTarget(name).fileSystemSynchronizedGroups.map(({ props }) => props.path);
 
   expect(directories.sort()).toEqual(['_shared', directory]);
+});
+
+// An exception removes a file from the target. Its path is relative to the group's directory.
+test('no membership exception removes a Swift file from a target', () => {
+  const excludedFiles = targets
+    .flatMap((target) => target.fileSystemSynchronizedGroups)
+    .flatMap(({ props: group }) =>
+      group.exceptions
+        .flatMap(({ props }) => props.membershipExceptions)
+        .map((file) => `targets/${group.path}/${file}`),
+    );
+
+  expect(excludedFiles).toContain('targets/watch/Info.plist');
+  expect(excludedFiles.filter((file) => SWIFT_FILES.includes(file))).toEqual([]);
 });
 
 test.each([
