@@ -47,12 +47,13 @@ export async function shareReport(
   { store, services }: DiaryRuntime,
   range: DateRange,
   theme: ReportTheme,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const { diary, now, formatter } = store.getState();
   assertFeature({ diary, now, createId: services.createId }, 'pdfExport');
   await services.files.sharePdf({
     name: getFileName('pdf', now),
-    ...buildReport({ diary, range, now, formatter, theme }),
+    ...(await buildReport({ diary, range, now, formatter, theme }, onProgress)),
   });
 }
 

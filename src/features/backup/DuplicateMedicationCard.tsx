@@ -3,6 +3,7 @@ import { archiveDuplicates } from '@/core/backup/duplicateMedications';
 import { toLocalDate } from '@/core/calendar';
 import type { Medication } from '@/core/model';
 import { findLastTakenShot, getMedicationShots } from '@/core/shots';
+import { Badge } from '@/design/Badge';
 import { Button } from '@/design/Button';
 import { Card, Divider } from '@/design/Card';
 import { ListRow } from '@/design/ListRow';
@@ -45,6 +46,7 @@ export function DuplicateMedicationCard({ medications, onKeepAll }: DuplicateMed
             icon={ROUTE_ICONS[medication.route]}
             title={describeRegimen(medication, formatter)}
             subtitle={describeHistory(medication)}
+            trailing={<Badge label={text.keep} />}
             onPress={() =>
               runCommand({
                 command: archiveDuplicates(medication.id),

@@ -4,9 +4,14 @@ import { Banner } from '@/design/Banner';
 import { InfoIcon, LockIcon } from '@/design/icons';
 import { useDiary, useFormatter, useNow } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
+import { openPaywall } from '../plus/usePlusAction';
 import { describeRegimen } from './describeRegimen';
 
 const { notices, changedTitle, changedMessage } = strings.backup.import;
+const SEE_PLUS_ACTION = {
+  label: strings.common.seePlus,
+  onPress: () => openPaywall('multipleMedications'),
+};
 
 /** What the counts do not show. Anything that can affect a dose or a due date comes first. */
 export function ImportNotices({ summary }: { summary: ImportSummary }) {
@@ -35,7 +40,12 @@ export function ImportNotices({ summary }: { summary: ImportSummary }) {
       {duplicateDoseCount > 0 && <Banner {...notices.duplicateDoses(duplicateDoseCount)} />}
       {unlistedNames.length > 0 && <InfoBanner {...notices.unlisted(unlistedNames)} />}
       {readOnlyNames.length > 0 && (
-        <Banner tone="accent" icon={LockIcon} {...notices.readOnly(readOnlyNames)} />
+        <Banner
+          tone="accent"
+          icon={LockIcon}
+          actions={[SEE_PLUS_ACTION]}
+          {...notices.readOnly(readOnlyNames)}
+        />
       )}
       {unlinkedEntryCount > 0 && <InfoBanner {...notices.unlinked(unlinkedEntryCount)} />}
       {omittedWeightCount > 0 && <InfoBanner {...notices.omittedWeights(omittedWeightCount)} />}

@@ -38,7 +38,9 @@ export function ReportCard({ exporter }: { exporter: Exporter }) {
   const range =
     period === 'custom' ? customRange : getRecentRange(MONTH_COUNTS[period], firstDate, today);
   const exportReport = () =>
-    exporter.runExport((runtime) => shareReport(runtime, range, REPORT_THEME));
+    exporter.runExport((runtime, onProgress) =>
+      shareReport(runtime, range, REPORT_THEME, onProgress),
+    );
 
   return (
     <Card>

@@ -19,10 +19,11 @@ export const backup = {
   export: {
     preparing: 'Preparing your file',
     failedTitle: 'Not exported',
-    privacyNote: 'Exports are not encrypted, and go only where you send them.',
+    privacyNote:
+      'Exports are not encrypted, so keep them somewhere private. They go only where you send them.',
     json: {
       title: 'Backup',
-      detail: 'Your whole log, to restore on this phone or a new one',
+      detail: 'Your whole log, to restore on any phone',
       action: 'Export JSON',
       lastExported: (time: string) => `Last exported: ${time}`,
     },
@@ -69,11 +70,9 @@ export const backup = {
     duplicateMessage:
       'It is now in your log more than once, with reminders for each. The one you do not choose is archived with its history.',
     duplicateDetail: (setupDate: string, lastLogged: string | undefined) =>
-      joinDetails(
-        `Set up ${setupDate}`,
-        lastLogged ? `last logged ${lastLogged}` : 'nothing logged',
-      ),
+      `Set up ${setupDate}\n${lastLogged ? `Last logged ${lastLogged}` : 'Nothing logged'}`,
     duplicateArchived: 'Duplicate archived',
+    keep: 'Keep',
     keepAll: (count: number) => (count === 2 ? 'Keep both active' : 'Keep all active'),
     healthSyncHeading: 'Health sync was on in this backup',
     notices: {

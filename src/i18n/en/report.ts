@@ -18,6 +18,7 @@ export const report = {
 
   weight: 'Weight',
   fromTo: (values: readonly string[]) => values.join(' to '),
+  bandLegend: (names: readonly string[]) => `Shaded: logged doses of ${names.join(', then ')}`,
   bmi: (values: string) => `BMI ${values}`,
 
   sideEffects: 'Side effects',

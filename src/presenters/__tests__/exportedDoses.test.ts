@@ -41,8 +41,8 @@ describe.each(DOSE_UNITS)('all 10,000 doses in %s', (doseUnit) => {
     expect(rows.map((row) => row.Dose)).toEqual(AMOUNTS);
   });
 
-  test('keep their digits and their total in the PDF', () => {
-    const [summaryPage, ...shotPages] = getPageTexts(buildAppReport(app));
+  test('keep their digits and their total in the PDF', async () => {
+    const [summaryPage, ...shotPages] = getPageTexts(await buildAppReport(app));
     const amountPattern = new RegExp(`(?<=Wegovy )\\S+(?= ${doseUnit} )`, 'g');
     expect(shotPages.join().match(amountPattern)).toEqual(AMOUNTS.toReversed());
     expect(summaryPage).toContain(`Total 500050 ${doseUnit}`);

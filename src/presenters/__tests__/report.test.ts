@@ -10,7 +10,7 @@ import { buildWeightChartData } from '../weightChart';
 import { buildAppReport, getPageTexts, JANUARY } from './reportHelpers';
 
 async function renderPages(backupText = SAMPLE_TEXT, { range, ...options } = {}) {
-  return getPageTexts(buildAppReport(await launchWithBackup(backupText, options), range));
+  return getPageTexts(await buildAppReport(await launchWithBackup(backupText, options), range));
 }
 
 function replaceShots(doseValues) {
@@ -61,7 +61,7 @@ test('steps that do not fit are added up in one tile', async () => {
 
 test('the chart has the geometry that the screen uses', async () => {
   const app = await launchWithBackup();
-  const { html } = buildAppReport(app);
+  const { html } = await buildAppReport(app);
   const [, width, height] = /class="chart" viewBox="0 0 (\d+) (\d+)"/.exec(html).map(Number);
   const source = { ...app.diary, range: JANUARY, unit: 'kg', band: null };
   const chart = buildTimeChart(buildWeightChartData(source, app.state.formatter), width, height);
@@ -79,7 +79,7 @@ test("the user's text cannot add markup", async () => {
       file.shots[0].note = markup;
     }),
   );
-  const { html } = buildAppReport(app);
+  const { html } = await buildAppReport(app);
   expect(html).not.toContain('<img');
   expect(html).toContain('&#60;img src=&#34;x&#34;&#62;&#38;amp;');
 });
@@ -95,13 +95,15 @@ test.each([
   ['GB', 'a4'],
   [null, 'a4'],
 ])('region %s prints on %s', async (regionCode, paperSize) => {
-  const report = buildAppReport(await launchApp({ locale: { ...BRITISH_LOCALE, regionCode } }));
+  const report = await buildAppReport(
+    await launchApp({ locale: { ...BRITISH_LOCALE, regionCode } }),
+  );
   expect(report.paperSize).toBe(paperSize);
   expect(report.html).toContain(`size: ${paperSize}; margin: ${report.marginPoints}pt`);
 });
 
 test('an empty diary gives one page that says so', async () => {
-  const pages = getPageTexts(buildAppReport(await launchApp()));
+  const pages = getPageTexts(await buildAppReport(await launchApp()));
   expect(pages).toHaveLength(1);
   expect(pages[0].match(/None logged in this period/g)).toHaveLength(3);
 });

@@ -1,5 +1,6 @@
+import type { ProgressListener } from '@/core/batches';
 import { sliceByDateRange } from '@/core/periods';
-import { getHistoryInstant, sortForHistory } from '@/core/shots';
+import { getHistoryInstant, getMedicationShots, sortForHistory } from '@/core/shots';
 import { strings } from '@/i18n/strings';
 import type { PrintableDocument } from '@/services/files';
 import type { ReportContext } from './context';
@@ -53,19 +54,31 @@ function renderPage(content: Html, pageNumber: number, pageCount: number): Html 
 }
 
 /** A one-page summary of `context.range`, followed by its shots. */
-export function buildReport(context: ReportContext): Omit<PrintableDocument, 'name'> {
+export async function buildReport(
+  context: ReportContext,
+  onProgress?: ProgressListener,
+): Promise<Omit<PrintableDocument, 'name'>> {
   const { diary, range, formatter, theme } = context;
   const paperSize = getPaperSize(formatter.locale.regionCode);
   const shots = sliceByDateRange(sortForHistory(diary.shots), range, getHistoryInstant);
+  const medications = diary.medications.filter(
+    ({ id, active, startDate }) =>
+      getMedicationShots(shots, id).length > 0 || (active && startDate <= range.to),
+  );
+  const shotTables = await renderShotTables(context, shots, paperSize, onProgress);
   const summarySections = [
     renderTitle(context),
-    renderMedicationSection(context, shots),
-    renderWeightSection(context),
+    renderMedicationSection(medications, shots, formatter),
+    renderWeightSection(context, medications.length),
     renderSideEffectSection(context),
   ];
   const pages = [
-    html`${summarySections}`,
-    ...renderShotTables(context, shots, paperSize).map((table) => renderShotPage(table, context)),
+    html`${summarySections.map(
+      (section) =>
+        html`${section}
+          <div class="spacer"></div>`,
+    )}`,
+    ...shotTables.map((table) => renderShotPage(table, context)),
   ];
   const { markup } = html`<!doctype html>
     <html lang="en">

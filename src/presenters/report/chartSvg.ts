@@ -8,10 +8,9 @@ import type { Formatter } from '@/i18n/formatter';
 import { html, type Html } from './html';
 
 const WIDTH = 700;
-const HEIGHT = 190;
 
-export function renderChart(data: TimeChartData, formatter: Formatter): Html {
-  const chart = buildTimeChart(data, WIDTH, HEIGHT);
+export function renderChart(data: TimeChartData, chartHeight: number, formatter: Formatter): Html {
+  const chart = buildTimeChart(data, WIDTH, chartHeight);
   const textOffset = CHART_FONT_SIZE + BAND_LABEL_INSET;
 
   const bands = chart.timeBands.map(
@@ -33,7 +32,7 @@ export function renderChart(data: TimeChartData, formatter: Formatter): Html {
   const markers = chart.markers.map(
     ({ x, y }) => html`<circle class="marker" cx="${x}" cy="${y}" r="3.5" />`,
   );
-  return html`<svg class="chart" viewBox="0 0 ${WIDTH} ${HEIGHT}">
+  return html`<svg class="chart" viewBox="0 0 ${WIDTH} ${chartHeight}">
     ${bands} ${valueTicks} ${dateTicks}
     <path class="line" d="${chart.linePath}" />
     ${markers}

@@ -7,14 +7,11 @@ import { getMedicationShots } from '@/core/shots';
 import type { Formatter } from '@/i18n/formatter';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
-import type { ReportContext } from './context';
 import { formatDateRange } from './dateRange';
 import { html, type Html } from './html';
 import { renderEmptySection } from './parts';
 import { STEPS_PER_ROW } from './styles';
 
-/** Shared by all medications, so that the summary stays on one page. */
-const MAX_STEP_ROW_COUNT = 4;
 const { report: text, terms } = strings;
 
 function renderTile(title: string, total: string, caption: string): Html {
@@ -88,16 +85,14 @@ function renderMedication(
 
 /** `shots` are those of the period. */
 export function renderMedicationSection(
-  { diary, range, formatter }: ReportContext,
+  medications: readonly Medication[],
   shots: readonly Shot[],
+  formatter: Formatter,
 ): Html {
-  const medications = diary.medications.filter(
-    ({ id, active, startDate }) =>
-      getMedicationShots(shots, id).length > 0 || (active && startDate <= range.to),
-  );
   if (medications.length === 0) return renderEmptySection(text.medications);
 
-  const rowCount = Math.max(1, Math.floor(MAX_STEP_ROW_COUNT / medications.length));
+  // Bounded, so that the summary stays on one page.
+  const rowCount = medications.length > 2 ? 1 : 2;
   const articles = medications.map((medication) =>
     renderMedication(
       medication,

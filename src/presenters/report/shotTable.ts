@@ -1,4 +1,5 @@
 import { indexById } from '@/core/arrays';
+import { createBatchMapper, type ProgressListener } from '@/core/batches';
 import { toLocalDate } from '@/core/calendar';
 import type { Shot } from '@/core/model';
 import { getHistoryInstant, isTaken } from '@/core/shots';
@@ -15,8 +16,9 @@ interface Row {
   readonly heightPoints: number;
 }
 
-/** The rest is for the page's header and footer, and for web views that print slightly larger. */
-const ROW_AREA_RATIO = 0.83;
+/** The page's header and footer, and the table's heading. */
+const RESERVED_HEIGHT_POINTS = 64;
+const DATE_CHARACTERS_PER_LINE = 20;
 const NAME_CHARACTERS_PER_LINE = 22;
 const NOTE_CHARACTERS_PER_LINE = 76;
 const { report: text, terms } = strings;
@@ -37,13 +39,14 @@ function describeStatus(shot: Shot, formatter: Formatter): string {
 
 function buildRow(shot: Shot, medicationName: string, formatter: Formatter): Row {
   const { noValue } = strings.common;
+  const date = formatter.formatInstant(getHistoryInstant(shot), 'dayWithYear');
   const noteRow = html`<tr>
     <td colspan="2"></td>
     <td colspan="4" class="note">${shot.note}</td>
   </tr>`;
   const content = html`<tbody>
     <tr>
-      <td>${formatter.formatInstant(getHistoryInstant(shot), 'dayWithYear')}</td>
+      <td>${date}</td>
       <td class="quiet">${isTaken(shot) ? formatter.formatTime(shot.takenAt) : noValue}</td>
       <td>${medicationName}</td>
       <td class="dose">${isTaken(shot) ? formatter.formatDose(shot.dose) : noValue}</td>
@@ -53,8 +56,10 @@ function buildRow(shot: Shot, medicationName: string, formatter: Formatter): Row
     ${shot.note !== '' && noteRow}
   </tbody>`;
   const lineCount =
-    estimateLineCount(medicationName, NAME_CHARACTERS_PER_LINE) +
-    estimateLineCount(shot.note, NOTE_CHARACTERS_PER_LINE);
+    Math.max(
+      estimateLineCount(date, DATE_CHARACTERS_PER_LINE),
+      estimateLineCount(medicationName, NAME_CHARACTERS_PER_LINE),
+    ) + estimateLineCount(shot.note, NOTE_CHARACTERS_PER_LINE);
   const paddingCount = shot.note === '' ? 2 : 3;
   return {
     content,
@@ -77,16 +82,21 @@ function paginateRows(rows: readonly Row[], pageHeightPoints: number): Html[][] 
 }
 
 /** One table per page, because WebKit does not repeat a `thead` after a page break. */
-export function renderShotTables(
+export async function renderShotTables(
   { diary, formatter }: ReportContext,
   shots: readonly Shot[],
   paperSize: PaperSize,
-): Html[] {
+  onProgress?: ProgressListener,
+): Promise<Html[]> {
   const medicationsById = indexById(diary.medications);
-  const rows = shots
-    .toReversed()
-    .map((shot) => buildRow(shot, medicationsById.get(shot.medicationId)?.name ?? '', formatter));
-  return paginateRows(rows, getContentHeightPoints(paperSize) * ROW_AREA_RATIO).map(
-    (pageRows) => html`<div class="shots">${renderTable(text.shotColumns, pageRows)}</div>`,
+  const mapBatches = createBatchMapper(shots.length, onProgress);
+  const batches = await mapBatches(shots.toReversed(), (batch) =>
+    batch.map((shot) =>
+      buildRow(shot, medicationsById.get(shot.medicationId)?.name ?? '', formatter),
+    ),
   );
+  return paginateRows(
+    batches.flat(),
+    getContentHeightPoints(paperSize) - RESERVED_HEIGHT_POINTS,
+  ).map((pageRows) => html`<div class="shots">${renderTable(text.shotColumns, pageRows)}</div>`);
 }

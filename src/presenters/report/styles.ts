@@ -1,7 +1,7 @@
 import { CHART_FONT_SIZE } from '@/core/chart/timeChart';
 import type { ReportTheme } from './context';
 import type { Html } from './html';
-import { MARGIN_POINTS, type PaperSize } from './paper';
+import { getContentHeightPoints, MARGIN_POINTS, type PaperSize } from './paper';
 
 export const LINE_HEIGHT_POINTS = 12;
 export const ROW_PADDING_POINTS = 2.25;
@@ -15,16 +15,18 @@ export function renderStyles({ colors }: ReportTheme, paperSize: PaperSize): Htm
 body { font: 9pt/${LINE_HEIGHT_POINTS}pt -apple-system, Roboto, Helvetica, Arial, sans-serif;
   color: ${colors.text}; overflow-wrap: anywhere; -webkit-text-size-adjust: none;
   -webkit-print-color-adjust: exact; print-color-adjust: exact }
+.page { display: flex; flex-direction: column; min-height: ${getContentHeightPoints(paperSize)}pt }
 .page + .page { break-before: page }
-section { margin-top: 12pt }
+.spacer { flex: 1 0 9pt; max-height: 22pt }
 .medication, .unbroken, tbody, footer { break-inside: avoid }
 h1 { font-size: 19pt; line-height: 23pt; letter-spacing: -0.3pt }
 h2 { font-size: 11pt; line-height: 18pt; color: ${colors.accent} }
 h3 { font-size: 11pt; line-height: 14pt }
 small { font-size: 9pt; font-weight: 400 }
-small, .quiet, .note, th, footer { color: ${colors.quietText} }
+small, .quiet, .note, .legend, th, footer { color: ${colors.quietText} }
 header { padding-bottom: 7pt; border-bottom: 1.5pt solid ${colors.accent} }
-footer { margin-top: 10pt; font-size: 7.5pt; line-height: 10pt }
+footer { margin-top: auto; padding-top: 8pt }
+footer, .legend { font-size: 7.5pt; line-height: 10pt }
 .period { font-size: 11pt; line-height: 15pt }
 .spread { display: flex; justify-content: space-between; align-items: center; gap: 16pt }
 .figures { flex: none; text-align: right }
@@ -44,6 +46,7 @@ svg { display: block; stroke-linecap: round; stroke-linejoin: round }
 .band { fill: ${colors.page}; stroke: white }
 .band:nth-last-of-type(odd) { fill: ${colors.accentTint} }
 .band-label { fill: ${colors.accent}; font-weight: 600 }
+.legend { text-align: center }
 .grid { stroke: ${colors.quietText}; stroke-opacity: 0.2 }
 .line { fill: none; stroke: ${colors.accent}; stroke-width: 2 }
 .marker { fill: ${colors.accent}; stroke: white }
@@ -55,13 +58,13 @@ thead, tbody { border-bottom: 0.75pt solid ${colors.line} }
 .columns { display: grid; grid-template-columns: 1fr 1fr; align-items: start; column-gap: 22pt }
 .columns th, .columns td { padding: 1pt 0 }
 .columns th:first-child { width: 38% }
-.columns th:last-child { width: 25% }
+.columns th:last-child { width: 27% }
 .columns tr > :not(:first-child) { text-align: right }
-.shots th:nth-child(1) { width: 17% }
+.shots th:nth-child(1) { width: 19% }
 .shots th:nth-child(2) { width: 10% }
 .shots th:nth-child(3) { width: 23% }
 .shots th:nth-child(4) { width: 12% }
-.shots th:nth-child(5) { width: 17% }
+.shots th:nth-child(5) { width: 16% }
 .dose { font-weight: 700 }
 .skipped { color: ${colors.notice}; font-weight: 600 }
 .note { padding-top: 0; white-space: pre-line }`;

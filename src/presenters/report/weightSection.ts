@@ -1,3 +1,5 @@
+import { getStartOfDay, toLocalDate } from '@/core/calendar';
+import { getSequentialDosePeriods } from '@/core/chart/dosePeriods';
 import type { WeightEntry } from '@/core/model';
 import { sliceByDateRange } from '@/core/periods';
 import { getWeightUnit } from '@/core/weight';
@@ -10,6 +12,8 @@ import type { ReportContext } from './context';
 import { html, type Html } from './html';
 import { renderEmptySection } from './parts';
 
+const CHART_HEIGHT = 280;
+const SHORT_CHART_HEIGHT = 175;
 const text = strings.report;
 
 /** `endpoints` are the first and the last weight of the period, or its only one. */
@@ -29,7 +33,15 @@ function renderFigures(
   </h3>`;
 }
 
-export function renderWeightSection(context: ReportContext): Html {
+/** A band's label can be a dose alone, which is ambiguous beside several medications. */
+function renderLegend({ diary, range }: ReportContext): Html | false {
+  const names = getSequentialDosePeriods(diary)
+    .filter(({ start, end }) => toLocalDate(start) <= range.to && end > getStartOfDay(range.from))
+    .map(({ medication }) => medication.name);
+  return names.length > 0 && html`<p class="legend">${text.bandLegend([...new Set(names)])}</p>`;
+}
+
+export function renderWeightSection(context: ReportContext, medicationCount: number): Html {
   const { diary, range, formatter } = context;
   const weights = sliceByDateRange(diary.weights, range, (entry) => entry.measuredAt);
   if (weights.length === 0) return renderEmptySection(text.weight);
@@ -42,6 +54,7 @@ export function renderWeightSection(context: ReportContext): Html {
       <h2>${text.weight}</h2>
       ${renderFigures(endpoints, context)}
     </div>
-    ${renderChart(chartData, formatter)}
+    ${renderChart(chartData, medicationCount > 1 ? SHORT_CHART_HEIGHT : CHART_HEIGHT, formatter)}
+    ${renderLegend(context)}
   </section>`;
 }
