@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { addMedication } from '@/core/commands/medications';
+import { addMedication, updateMedication } from '@/core/commands/medications';
 import { saveShot } from '@/core/commands/shots';
-import { attributeShot } from '@/core/schedule/attribution';
 import { getNextDueDate } from '@/core/schedule/dueDates';
-import { getMedicationShots, isDoseTaken } from '@/core/shots';
+import { previewShotOutcome } from '@/core/schedule/outcome';
+import { getMedicationShots } from '@/core/shots';
 import { createDiaryRuntime } from '@/diary/runtime';
 import { INITIAL_PHONE_STATE } from '../dev/standins/phoneState';
 import { createStandIns } from '../dev/standins/standIns';
@@ -18,22 +18,31 @@ export class TestApp {
   idCount = 0;
 
   static async launch({ time = '2027-01-07 12:00', locale = BRITISH_LOCALE } = {}) {
-    const app = new TestApp();
+    const app = new this();
     app.locale = locale;
     app.phone.setState({ clockOffsetMs: parseLocalTime(time) });
     await app.restart();
     return app;
   }
 
-  /** Starts a new process that has not read storage yet, as a notification button does. */
-  startProcess() {
-    this.services = {
+  createServices() {
+    return {
       ...createStandIns(this.phone, createMemoryStorage(this.storedEntries), () => 0),
       device: { getLocale: () => ({ ...this.locale, timeZone: getTimeZone() }) },
       createId: () => `id-${++this.idCount}`,
       logError: (error) => this.loggedErrors.push(error),
     };
+  }
+
+  /** Starts a new process that has not read storage yet, as a notification button does. */
+  startProcess() {
+    this.services = this.createServices();
     this.runtime = createDiaryRuntime(this.services);
+  }
+
+  /** The stand-ins use no timers, so all background work ends before the next macrotask. */
+  waitUntilIdle() {
+    return new Promise((resolve) => setImmediate(resolve));
   }
 
   async restart() {
@@ -61,6 +70,10 @@ export class TestApp {
     return this.phone.getState().displayedNotifications;
   }
 
+  get snapshot() {
+    return this.phone.getState().widgetSnapshot;
+  }
+
   /** Moves the clock and fires the reminders that it passes. The app itself does not run. */
   setTime(time) {
     this.services.clock.setNow(typeof time === 'number' ? time : parseLocalTime(time));
@@ -78,11 +91,23 @@ export class TestApp {
     return change.medications.added.at(-1);
   }
 
+  editMedication({ id }, fields, restartDate) {
+    const input = { ...this.getMedication(id), ...fields };
+    return this.executeCommand(updateMedication(id, input, restartDate));
+  }
+
+  /** What the Log Shot form shows for a new shot, or for an edit of `draft.existing`. */
+  previewShot({ id }, draft) {
+    return previewShotOutcome(this.getMedication(id), getMedicationShots(this.diary.shots, id), {
+      takenAt: this.now,
+      attribution: 'automatic',
+      ...draft,
+    });
+  }
+
   /** Logs a shot as the Log Shot form does with its defaults, confirming an extra shot if asked. */
   async logShot(medication, { takenAt = this.now, ...overrides } = {}) {
-    const shots = getMedicationShots(this.diary.shots, medication.id);
-    const doseDate = attributeShot(this.getMedication(medication.id), shots, takenAt);
-    const countsFor = isDoseTaken(shots, doseDate) ? null : doseDate;
+    const { countsFor } = this.previewShot(medication, { takenAt });
     const input = {
       medicationId: medication.id,
       takenAt,
@@ -94,6 +119,13 @@ export class TestApp {
     };
     const { change } = await this.executeCommand(saveShot(input));
     return change.shots.added[0];
+  }
+
+  /** Moves the clock to `time` and logs a shot. A `time` in the past backdates the shot. */
+  logShotAt(medication, time, overrides) {
+    const takenAt = parseLocalTime(time);
+    this.setTime(Math.max(this.now, takenAt));
+    return this.logShot(medication, { takenAt, ...overrides });
   }
 
   pressAction(type, notification = this.displayedNotifications.at(-1)) {
@@ -117,4 +149,10 @@ export class TestApp {
   getNextDueDate({ id }) {
     return getNextDueDate(this.getMedication(id), getMedicationShots(this.diary.shots, id));
   }
+}
+
+/** An app with one medication, whose fields are those of `createMedicationInput` and `overrides`. */
+export async function launchWithMedication(overrides, options) {
+  const app = await TestApp.launch(options);
+  return { app, medication: await app.addMedication(overrides) };
 }

@@ -3,6 +3,14 @@ import { parseDose } from '@/core/dose';
 
 export const PROPERTY_SEED = 20270107;
 
+/** Clock changes of an hour on two dates, one of half an hour, and a half-hour offset with none. */
+export const TIME_ZONES = [
+  'America/New_York',
+  'Europe/London',
+  'Australia/Lord_Howe',
+  'Asia/Kolkata',
+];
+
 export const BRITISH_LOCALE = {
   languageTag: 'en-GB',
   regionCode: 'GB',
@@ -47,4 +55,17 @@ export function createMedicationInput(overrides = {}) {
     leadTimes: ['h1', 'h12'],
     ...overrides,
   };
+}
+
+export const DAILY_TABLET = {
+  name: 'Rybelsus',
+  catalogId: 'rybelsus',
+  route: 'oral',
+  frequency: 'daily',
+  dose: createDose('7'),
+};
+
+/** A message as the watch sends it. `action` needs an `id`, a `kind` and `performedAt`. */
+export function createWatchMessage(action) {
+  return { id: action.id, json: JSON.stringify({ version: 1, ...action }) };
 }

@@ -32,6 +32,10 @@ export function toTimeOfDay(instant: Instant | Date): TimeOfDay {
   return `${padDigits(date.getHours())}:${padDigits(date.getMinutes())}`;
 }
 
+export function toEpochMinute(instant: Instant): number {
+  return Math.floor(instant / MINUTE_MS);
+}
+
 /**
  * Resolves a wall-clock time in the current zone. A time that a clock change skips moves forward
  * by the length of the gap; a repeated time resolves to its first occurrence.

@@ -6,15 +6,17 @@ export type DecimalError =
 const DECIMAL_PATTERN = /^([+-]?)(\d*)(?:[.,](\d*))?$/;
 /** "1,000" and "2.500" are thousands in some locales and fractions in others. */
 const GROUPED_DIGITS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
-const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const KEYPAD_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 
-/** Maps the digits and separators of full-width, Arabic and Persian keypads to ASCII. */
+/**
+ * Maps the digits and separators of Arabic, Persian and full-width keypads to ASCII.
+ * Unicode normalization is too broad for this: it reads "2²" as 22.
+ */
 function normalizeDigits(text: string): string {
   return text
-    .normalize('NFKC')
-    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('\u066b', '.')
-    .replace('\u2212', '-')
+    .replace(KEYPAD_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u066b\uff0c\uff0e]/, '.')
+    .replace(/[\u2212\uff0d]/, '-')
     .trim();
 }
 

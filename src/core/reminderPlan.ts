@@ -1,4 +1,11 @@
-import { addCalendarDays, HOUR_MS, toInstant, type Instant, type LocalDate } from './calendar';
+import {
+  addCalendarDays,
+  HOUR_MS,
+  toEpochMinute,
+  toInstant,
+  type Instant,
+  type LocalDate,
+} from './calendar';
 import {
   LEAD_TIMES,
   type Diary,
@@ -44,7 +51,11 @@ export function toReminderRecord({
   return { notificationId, medicationId, doseDate, leadTime, snoozeCount, fireAt };
 }
 
-function getFireAt(medication: Medication, doseDate: LocalDate, leadTime: LeadTime): Instant {
+export function getFireAt(
+  medication: Medication,
+  doseDate: LocalDate,
+  leadTime: LeadTime,
+): Instant {
   const dueAt = getDueAt(medication, doseDate);
   switch (leadTime) {
     case 'h1':
@@ -56,21 +67,39 @@ function getFireAt(medication: Medication, doseDate: LocalDate, leadTime: LeadTi
   }
 }
 
-/** The future reminders of one dose. Lead times that fall on the same minute yield one. */
+/** The future reminders of one dose. */
 function getDoseReminders(
   medication: Medication,
   doseDate: LocalDate,
   now: Instant,
 ): ReminderRecord[] {
-  const reminders: ReminderRecord[] = [];
-  for (const leadTime of LEAD_TIMES.filter((candidate) =>
-    medication.leadTimes.includes(candidate),
-  )) {
-    const fireAt = getFireAt(medication, doseDate, leadTime);
-    if (fireAt <= now || reminders.some((reminder) => reminder.fireAt === fireAt)) continue;
-    reminders.push(
-      toReminderRecord({ medicationId: medication.id, doseDate, leadTime, snoozeCount: 0, fireAt }),
+  return LEAD_TIMES.filter((leadTime) => medication.leadTimes.includes(leadTime))
+    .map((leadTime) => {
+      const fireAt = getFireAt(medication, doseDate, leadTime);
+      return toReminderRecord({
+        medicationId: medication.id,
+        doseDate,
+        leadTime,
+        snoozeCount: 0,
+        fireAt,
+      });
+    })
+    .filter(({ fireAt }) => fireAt > now);
+}
+
+/** Appends each candidate, unless its dose already has a reminder on the same minute. */
+function appendDistinct(
+  reminders: ReminderRecord[],
+  candidates: readonly ReminderRecord[],
+): ReminderRecord[] {
+  for (const candidate of candidates) {
+    const isCovered = reminders.some(
+      ({ medicationId, doseDate, fireAt }) =>
+        doseDate === candidate.doseDate &&
+        medicationId === candidate.medicationId &&
+        toEpochMinute(fireAt) === toEpochMinute(candidate.fireAt),
     );
+    if (!isCovered) reminders.push(candidate);
   }
   return reminders;
 }
@@ -109,7 +138,8 @@ export function planReminders(diary: Diary, now: Instant): ReminderRecord[] {
       firstDate: getMedicationStatus(diary, medication, now).upcomingDate,
     }));
 
-  const reminders = getSnoozedReminders(diary, now);
+  // Snoozes come first, so that a merge keeps their count.
+  const reminders = appendDistinct([], getSnoozedReminders(diary, now));
   for (
     let doseIndex = 0;
     schedules.length > 0 && reminders.length < MAX_PENDING_REMINDERS;
@@ -122,7 +152,7 @@ export function planReminders(diary: Diary, now: Instant): ReminderRecord[] {
         now,
       ),
     );
-    reminders.push(...sortByFireAt(round));
+    appendDistinct(reminders, sortByFireAt(round));
   }
   return sortByFireAt(reminders.slice(0, MAX_PENDING_REMINDERS));
 }
@@ -137,5 +167,7 @@ export function getNextDoseReminders(
   const snoozed = getSnoozedReminders(diary, now).filter(
     ({ medicationId }) => medicationId === medication.id,
   );
-  return sortByFireAt([...snoozed, ...getDoseReminders(medication, doseDate, now)]);
+  return sortByFireAt(
+    appendDistinct([], [...snoozed, ...getDoseReminders(medication, doseDate, now)]),
+  );
 }

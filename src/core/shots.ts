@@ -55,7 +55,7 @@ export function findLatestSettlingShot<Entry extends ShotTiming>(
   return latest;
 }
 
-function isSettling<Entry extends ShotTiming>(shot: Entry): shot is SettlingShot<Entry> {
+export function isSettling<Entry extends ShotTiming>(shot: Entry): shot is SettlingShot<Entry> {
   return shot.countsFor !== null;
 }
 

@@ -43,7 +43,7 @@ export function getSymptoms({
   );
 }
 
-/** Most frequent first. Days count from the linked shot, or else from the last shot before the entry. */
+/** Most frequent first. Days count from the linked shot if it is earlier, else from the last earlier one. */
 export function summarizeSymptoms(
   symptoms: readonly Symptom[],
   shots: readonly Shot[],
@@ -52,9 +52,11 @@ export function summarizeSymptoms(
   const shotsById = new Map<string | null, Shot>(takenShots.map((shot) => [shot.id, shot]));
 
   function getDayIndex({ shotId, occurredAt }: Symptom): number | undefined {
+    const linkedShot = shotsById.get(shotId);
     const shot =
-      shotsById.get(shotId) ??
-      takenShots[findPartitionIndex(takenShots, ({ takenAt }) => takenAt <= occurredAt) - 1];
+      linkedShot && linkedShot.takenAt <= occurredAt
+        ? linkedShot
+        : takenShots[findPartitionIndex(takenShots, ({ takenAt }) => takenAt <= occurredAt) - 1];
     return (
       shot &&
       Math.min(DAYS_PER_WEEK, countDaysBetween(toLocalDate(shot.takenAt), toLocalDate(occurredAt)))

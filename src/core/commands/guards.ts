@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Instant } from '../calendar';
+import { toEpochMinute, type Instant } from '../calendar';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
 import type { Medication } from '../model';
 import { canUseFeature, getReadOnlyReason, type PlusFeature } from '../tiers';
@@ -32,7 +32,7 @@ export function assertValid(isValid: boolean, field: string, value: unknown): as
 
 /** Compares whole minutes, the resolution at which times are entered and shown. */
 export function isInFuture(instant: Instant, now: Instant): boolean {
-  return Math.floor(instant / MINUTE_MS) > Math.floor(now / MINUTE_MS);
+  return toEpochMinute(instant) > toEpochMinute(now);
 }
 
 export function assertNotFuture(field: string, instant: Instant, now: Instant): void {

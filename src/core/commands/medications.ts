@@ -123,19 +123,22 @@ export function getEditedOrigin(
     const isScheduled =
       restartDate !== undefined &&
       isLocalDate(restartDate) &&
+      restartDate >= schedule.startDate &&
       alignToWeekday(schedule, restartDate) === restartDate;
     assertValid(isScheduled, 'restartDate', restartDate);
     return { firstDueDate: restartDate, rescheduledAt: now };
   }
 
   const { firstDueDate, rescheduledAt } = medication;
-  if (schedule.startDate > firstDueDate) {
+  const movesStartDate = schedule.startDate !== medication.startDate;
+  if (movesStartDate && schedule.startDate > firstDueDate) {
     return { firstDueDate: alignToWeekday(schedule, schedule.startDate), rescheduledAt: now };
   }
 
   // A first dose that is still ahead follows the edit, unless the user chose its date.
+  const followsStartDate = alignToWeekday(medication, medication.startDate) === firstDueDate;
   const movesFirstDose =
-    schedule.startDate !== medication.startDate ||
+    (movesStartDate && followsStartDate) ||
     (schedule.timeOfDay !== medication.timeOfDay && rescheduledAt === null);
   if (movesFirstDose && getDueAt(medication, firstDueDate) > now) {
     const earliestDate = getFirstDueDate(schedule, now);

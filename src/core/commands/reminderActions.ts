@@ -1,6 +1,7 @@
 import { countDaysBetween, toLocalDate } from '../calendar';
-import type { Medication, ReminderKey } from '../model';
+import type { Medication, ReminderKey, Snooze } from '../model';
 import {
+  getFireAt,
   isDoseOpen,
   MAX_SNOOZE_COUNT,
   SNOOZE_DURATION_MS,
@@ -10,7 +11,7 @@ import { findLatestSettlingShot, getMedicationShots, isDoseTaken } from '../shot
 import { DEFAULT_SITE } from '../sites';
 import { canUseFeature } from '../tiers';
 import type { Command, CommandContext } from './command';
-import { requireWritableMedication } from './guards';
+import { requireRecord, requireWritableMedication } from './guards';
 import { logRemoteShot } from './remoteShots';
 import { saveShot, skipDose } from './shots';
 
@@ -62,13 +63,22 @@ function takeDose({ medicationId, doseDate }: ReminderKey): Command {
   };
 }
 
+/** A later time of day, or travel west, fires a snoozed reminder anew with a count of 0. */
+function hasFiredAgain({ diary, now }: CommandContext, snooze: Snooze): boolean {
+  const medication = requireRecord(diary.medications, snooze.medicationId);
+  const fireAt = getFireAt(medication, snooze.doseDate, snooze.leadTime);
+  const snoozedAt = snooze.fireAt - SNOOZE_DURATION_MS;
+  return snoozedAt < fireAt && fireAt <= now;
+}
+
 function snoozeReminder({
   medicationId,
   doseDate,
   leadTime,
   snoozeCount,
 }: ReminderAction): Command {
-  return ({ diary, now }) => {
+  return (context) => {
+    const { diary, now } = context;
     const openSnoozes = diary.device.snoozes.filter((snooze) =>
       isDoseOpen(diary, snooze.medicationId, snooze.doseDate),
     );
@@ -78,7 +88,10 @@ function snoozeReminder({
         snooze.doseDate === doseDate &&
         snooze.leadTime === leadTime,
     );
-    const isRepeatedPress = previous !== undefined && previous.snoozeCount > snoozeCount;
+    const isRepeatedPress =
+      previous !== undefined &&
+      previous.snoozeCount > snoozeCount &&
+      !hasFiredAgain(context, previous);
     if (
       isRepeatedPress ||
       snoozeCount >= MAX_SNOOZE_COUNT ||

@@ -1,4 +1,4 @@
-import { HOUR_MS, type LocalDate } from '../calendar';
+import { HOUR_MS, toLocalDate, type LocalDate } from '../calendar';
 import { isSameAmount, type Dose } from '../dose';
 import type { InjectionSite, Medication, Shot, ShotSource } from '../model';
 import { attributeShot } from '../schedule/attribution';
@@ -8,6 +8,8 @@ import { requireWritableMedication } from './guards';
 import { saveShot } from './shots';
 
 const DUPLICATE_WINDOW_MS = 24 * HOUR_MS;
+/** Two reports this close are one dose on any schedule, even with midnight between them. */
+const SAME_EVENT_WINDOW_MS = 3 * HOUR_MS;
 
 interface RemoteShotInput {
   readonly medicationId: string;
@@ -22,8 +24,10 @@ function isSameDose(
   doseDate: LocalDate | null,
   takenAt: number,
 ): boolean {
-  if (!isTaken(shot) || Math.abs(shot.takenAt - takenAt) >= DUPLICATE_WINDOW_MS) return false;
-  return medication.intervalDays > 1 || doseDate === null || shot.countsFor === doseDate;
+  const gapMs = Math.abs(shot.takenAt - takenAt);
+  if (!isTaken(shot) || gapMs >= DUPLICATE_WINDOW_MS) return false;
+  if (medication.intervalDays > 1 || gapMs < SAME_EVENT_WINDOW_MS) return true;
+  return doseDate === null ? shot.takenOn === toLocalDate(takenAt) : shot.countsFor === doseDate;
 }
 
 /**

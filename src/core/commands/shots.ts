@@ -1,11 +1,12 @@
 import { isLocalDate, toLocalDate, type Instant, type LocalDate } from '../calendar';
 import type { DiaryChange } from '../change';
 import { isAcceptedDose, type Dose } from '../dose';
-import type { Diary, InjectionSite, Shot, ShotSource } from '../model';
+import type { Diary, InjectionSite, Settings, Shot, ShotSource } from '../model';
 import { isScheduledDate } from '../schedule/dueDates';
 import { findSettlingShot, getMedicationShots, isDoseTaken, isTaken } from '../shots';
 import { DEFAULT_SITE } from '../sites';
-import { CommandError, type Command } from './command';
+import { canUseFeature, findFreeMedication } from '../tiers';
+import { CommandError, type Command, type CommandContext } from './command';
 import {
   assertFeature,
   assertNotFuture,
@@ -29,6 +30,13 @@ export interface ShotInput {
   readonly updatesScheduledDose?: boolean;
 }
 
+/** Without Plus, deleting or backdating the last shot must not make its medication read-only. */
+function pinFreeMedication({ diary, now }: CommandContext): Partial<Settings> | undefined {
+  if (canUseFeature('multipleMedications', diary.settings, now)) return undefined;
+  const freeMedicationId = findFreeMedication(diary)?.id ?? null;
+  return freeMedicationId === diary.settings.freeMedicationId ? undefined : { freeMedicationId };
+}
+
 export function saveShot(input: ShotInput, source: ShotSource = 'phone'): Command {
   return (context) => {
     const { takenAt, countsFor, dose } = input;
@@ -39,7 +47,8 @@ export function saveShot(input: ShotInput, source: ShotSource = 'phone'): Comman
     if (takenAt !== existing?.takenAt) assertNotFuture('takenAt', takenAt, context.now);
     assertValid(isAcceptedDose(dose), 'dose', dose);
     assertValid(countsFor === null || isLocalDate(countsFor), 'countsFor', countsFor);
-    if (countsFor !== existing?.countsFor && isDoseTaken(shots, countsFor)) {
+    const settlesNewDose = countsFor !== null && countsFor !== existing?.countsFor;
+    if (settlesNewDose && isDoseTaken(shots, countsFor)) {
       throw new CommandError('doseAlreadyTaken', `another shot has countsFor ${countsFor}`);
     }
 
@@ -60,13 +69,14 @@ export function saveShot(input: ShotInput, source: ShotSource = 'phone'): Comman
       source: existing?.source ?? source,
     });
     const replacedSkips = shots.filter(
-      (shot) => !isTaken(shot) && countsFor !== null && shot.countsFor === countsFor,
+      (shot) => settlesNewDose && !isTaken(shot) && shot.countsFor === countsFor,
     );
     return {
       shots: { added, removed: [...removed, ...replacedSkips] },
       medications: input.updatesScheduledDose
         ? upsertRecord(medication, { ...medication, dose })
         : undefined,
+      settings: existing && takenAt < existing.takenAt ? pinFreeMedication(context) : undefined,
     };
   };
 }
@@ -111,7 +121,7 @@ export function deleteShot(id: string): Command {
   return (context) => {
     const shot = requireRecord(context.diary.shots, id);
     requireWritableMedication(context, shot.medicationId);
-    return buildShotRemoval(context.diary, [shot]);
+    return { ...buildShotRemoval(context.diary, [shot]), settings: pinFreeMedication(context) };
   };
 }
 

@@ -1,6 +1,7 @@
+import { dequal } from 'dequal/lite';
 import { getChangedCollections, getRecordChange, type DiaryChange } from '../change';
 import { getRecords } from '../collections';
-import type { CollectionName, Diary } from '../model';
+import type { CollectionName, Diary, Settings } from '../model';
 import { CommandError, type Command } from './command';
 
 /** Collections that hold or receive references, which an undo must not leave dangling. */
@@ -12,23 +13,56 @@ const LINKED_COLLECTIONS: readonly CollectionName[] = [
   'metricEntries',
 ];
 
-/** Restores the records that `change` touched. Settings and device state are left as they are. */
+/** The records of `diary` that have an id that `change` added or removed. */
+function getTouchedRecords(diary: Diary, change: DiaryChange, name: CollectionName) {
+  const { added, removed } = getRecordChange(change, name);
+  const ids = new Set([...added, ...removed].map(({ id }) => id));
+  return getRecords(diary, name).filter(({ id }) => ids.has(id));
+}
+
+function hasConflict(diary: Diary, change: DiaryChange, diaryAfterChange: Diary): boolean {
+  // Health sync adds a sample id to a new weight, which is not an edit.
+  const getContent = (source: Diary, name: CollectionName) =>
+    getTouchedRecords(source, change, name).map((record) => ({ ...record, healthSampleId: null }));
+  const wasCleared =
+    diaryAfterChange.device.onboardingCompleted && !diary.device.onboardingCompleted;
+  return (
+    wasCleared ||
+    LINKED_COLLECTIONS.some((name) => diary[name] !== diaryAfterChange[name]) ||
+    getChangedCollections(change).some(
+      (name) => !dequal(getContent(diary, name), getContent(diaryAfterChange, name)),
+    )
+  );
+}
+
+/** Takes restored weights off the list of deleted samples, which travels in a backup. */
+function restoreSampleIds({ settings }: Diary, change: DiaryChange): Partial<Settings> | undefined {
+  if (!change.settings?.deletedHealthSampleIds) return undefined;
+  const restoredIds = getRecordChange(change, 'weights').removed.map(
+    (entry) => entry.healthSampleId,
+  );
+  return {
+    deletedHealthSampleIds: settings.deletedHealthSampleIds.filter(
+      (id) => !restoredIds.includes(id),
+    ),
+  };
+}
+
+/** Restores the records that `change` touched, unless a later change conflicts with that. */
 export function undoChange(change: DiaryChange, diaryAfterChange: Diary): Command {
   return ({ diary }) => {
-    const modified = LINKED_COLLECTIONS.find((name) => diary[name] !== diaryAfterChange[name]);
-    if (modified)
-      throw new CommandError('undoExpired', `collection "${modified}" changed after the command`);
+    if (hasConflict(diary, change, diaryAfterChange))
+      throw new CommandError('undoExpired', 'the diary changed after the command');
 
-    return Object.fromEntries(
-      getChangedCollections(change).map((name) => {
-        const { added, removed } = getRecordChange(change, name);
-        // Matches by id, because health sync replaces a new weight to add its sample id.
-        const ids = new Set([...added, ...removed].map(({ id }) => id));
-        return [
-          name,
-          { added: removed, removed: getRecords(diary, name).filter(({ id }) => ids.has(id)) },
-        ];
-      }),
+    const recordChanges: DiaryChange = Object.fromEntries(
+      getChangedCollections(change).map((name) => [
+        name,
+        {
+          added: getRecordChange(change, name).removed,
+          removed: getTouchedRecords(diary, change, name),
+        },
+      ]),
     );
+    return { ...recordChanges, settings: restoreSampleIds(diary, change) };
   };
 }

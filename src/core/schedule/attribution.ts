@@ -7,7 +7,13 @@ import {
   type LocalDate,
 } from '../calendar';
 import type { Medication, Shot } from '../model';
-import { findLastTakenShot, findLatestSettlingShot, findSettlingShot, isTaken } from '../shots';
+import {
+  findLastTakenShot,
+  findLatestSettlingShot,
+  findSettlingShot,
+  isSettling,
+  isTaken,
+} from '../shots';
 import { alignToWeekday, getDueAt, getLatestOccurrence, getNextDueDate } from './dueDates';
 
 /**
@@ -68,7 +74,8 @@ function attributeWeeklyShot(
   if (daysToNext > 1 && isDueAndUnsettled(medication, shots, previousDate)) return previousDate;
   if (daysToNext < countDaysBetween(previousDate, date)) return nextDate;
 
-  const isFirstShot = !shots.some((shot) => isTaken(shot) && shot.takenAt <= takenAt);
+  // A skip counts too. Otherwise a shot on the day after it would settle the dose six days ahead.
+  const isFirstShot = !shots.some((shot) => shot.takenAt <= takenAt);
   const setupDate = getLaterDate(medication.startDate, toLocalDate(medication.createdAt));
   return isFirstShot && date >= setupDate ? nextDate : null;
 }
@@ -87,6 +94,22 @@ function attributeDailyShot(
     : date;
 }
 
+/** The skipped dose within half an interval of `date`, if any. */
+function findNearbySkippedDate(
+  medication: Medication,
+  shots: readonly Shot[],
+  date: LocalDate,
+): LocalDate | null {
+  const skip = shots
+    .filter(isSettling)
+    .findLast(
+      (shot) =>
+        !isTaken(shot) &&
+        Math.abs(countDaysBetween(date, shot.countsFor)) <= medication.intervalDays / 2,
+    );
+  return skip?.countsFor ?? null;
+}
+
 function attributeIntervalShot(
   medication: Medication,
   shots: readonly Shot[],
@@ -97,7 +120,8 @@ function attributeIntervalShot(
   if (lastShot && (takenAt <= lastShot.takenAt || date <= lastShot.takenOn)) return null;
 
   const latest = findLatestSettlingShot(shots);
-  if (latest && !isTaken(latest) && date <= latest.countsFor) return latest.countsFor;
+  if (latest && !isTaken(latest) && date <= latest.countsFor)
+    return findNearbySkippedDate(medication, shots, date);
 
   const pendingDate = getLatestOccurrence(medication, getNextDueDate(medication, shots), date);
   // A shot a whole interval early settles its own date. Otherwise the due date that it

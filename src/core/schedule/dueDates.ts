@@ -10,7 +10,13 @@ import {
   type LocalDate,
 } from '../calendar';
 import type { Medication, Schedule, Shot } from '../model';
-import { findLatestSettlingShot, isTaken, type SettlingShot, type ShotTiming } from '../shots';
+import {
+  findLatestSettlingShot,
+  isSettling,
+  isTaken,
+  type SettlingShot,
+  type ShotTiming,
+} from '../shots';
 
 // In this directory, `shots` are the shots and skips of one medication, oldest first.
 
@@ -50,8 +56,17 @@ export function getFirstDueDate(schedule: Schedule, notBefore: Instant): LocalDa
 }
 
 /** An every-N-days interval runs from the day of a shot, or from the dose that a skip skipped. */
-export function getIntervalStart(shot: SettlingShot): LocalDate {
+function getIntervalStart(shot: SettlingShot): LocalDate {
   return isTaken(shot) ? shot.takenOn : shot.countsFor;
+}
+
+/** The record that starts the current interval. After an edit, it may not settle the latest dose. */
+function getIntervalAnchor(shots: readonly ShotTiming[]): SettlingShot {
+  const takenDates = new Set(shots.filter(isTaken).map(({ countsFor }) => countsFor));
+  return shots
+    .filter(isSettling)
+    .filter((shot) => isTaken(shot) || !takenDates.has(shot.countsFor))
+    .reduce((anchor, shot) => (getIntervalStart(shot) >= getIntervalStart(anchor) ? shot : anchor));
 }
 
 /** The first unsettled dose after the latest settled one. It is in the past if it was missed. */
@@ -64,10 +79,11 @@ export function getNextDueDate(medication: Medication, shots: readonly ShotTimin
     return alignToWeekday(medication, getLaterDate(dayAfterSettled, medication.firstDueDate));
   }
 
-  const intervalEnd = addCalendarDays(getIntervalStart(latest), medication.intervalDays);
+  const anchor = getIntervalAnchor(shots);
+  const intervalEnd = addCalendarDays(getIntervalStart(anchor), medication.intervalDays);
   const dueDate = getLaterDate(intervalEnd, dayAfterSettled);
   const precedesReschedule =
-    medication.rescheduledAt !== null && latest.takenAt <= medication.rescheduledAt;
+    medication.rescheduledAt !== null && anchor.takenAt <= medication.rescheduledAt;
   return precedesReschedule ? getLaterDate(dueDate, medication.firstDueDate) : dueDate;
 }
 
@@ -87,7 +103,8 @@ export function getRestartDates(
 
   if (latest && schedule.frequency === 'everyNDays') {
     const dayBefore = addCalendarDays(firstDate, -1);
-    const previousDate = getLatestOccurrence(schedule, getIntervalStart(latest), dayBefore);
+    const intervalStart = getIntervalStart(getIntervalAnchor(shots));
+    const previousDate = getLatestOccurrence(schedule, intervalStart, dayBefore);
     firstDate = addCalendarDays(previousDate, schedule.intervalDays);
   }
   return [firstDate, addCalendarDays(firstDate, schedule.intervalDays)];

@@ -1,6 +1,6 @@
 import { toLocalDate, type Instant, type LocalDate } from '../calendar';
 import type { Medication, Shot } from '../model';
-import { findSettlingShot } from '../shots';
+import { findSettlingShot, isTaken } from '../shots';
 import { attributeShot } from './attribution';
 import { getNextDueDate } from './dueDates';
 
@@ -22,19 +22,45 @@ export interface ShotOutcome {
   readonly nextDueDate: LocalDate;
 }
 
+/** Whether moving `shot` to `takenAt` is a correction that leaves it with the same dose. */
+function keepsDose(
+  medication: Medication,
+  otherShots: readonly Shot[],
+  shot: Shot,
+  takenAt: Instant,
+): boolean {
+  const date = toLocalDate(takenAt);
+  const isSameDate = date === toLocalDate(shot.takenAt);
+  switch (medication.frequency) {
+    case 'weekly':
+      return isSameDate;
+    case 'daily':
+      return (
+        isSameDate &&
+        attributeShot(medication, otherShots, takenAt) ===
+          attributeShot(medication, otherShots, shot.takenAt)
+      );
+    case 'everyNDays':
+      return isSameDate || staysBeforeNextShot(otherShots.filter(isTaken), shot, date);
+  }
+}
+
+/** Whether `shot` has a later shot, and `date` keeps it strictly between its neighbours. */
+function staysBeforeNextShot(takenShots: readonly Shot[], shot: Shot, date: LocalDate): boolean {
+  const previous = takenShots.findLast(({ takenAt }) => takenAt <= shot.takenAt);
+  const next = takenShots.find(({ takenAt }) => takenAt > shot.takenAt);
+  return next !== undefined && date < next.takenOn && (!previous || date > previous.takenOn);
+}
+
 function getRequestedDate(
   medication: Medication,
   otherShots: readonly Shot[],
   { existing, takenAt, attribution }: ShotDraft,
 ): LocalDate | null {
   if (attribution !== 'automatic') return attribution === 'none' ? null : attribution;
-  // Only a daily dose depends on the time of day.
-  const keepsDose =
-    existing &&
-    (medication.frequency === 'daily'
-      ? takenAt === existing.takenAt
-      : toLocalDate(takenAt) === toLocalDate(existing.takenAt));
-  return keepsDose ? existing.countsFor : attributeShot(medication, otherShots, takenAt);
+  return existing && keepsDose(medication, otherShots, existing, takenAt)
+    ? existing.countsFor
+    : attributeShot(medication, otherShots, takenAt);
 }
 
 /** What saving `draft` would do to the schedule. */
