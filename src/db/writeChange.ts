@@ -1,11 +1,26 @@
+import * as v from 'valibot';
 import { applyChange, getRecordChange, type DiaryChange } from '@/core/change';
 import { COLLECTION_NAMES } from '@/core/collections';
+import type { Diary } from '@/core/model';
 import type { KeyValueStorage } from '@/services/storage';
 import { updateChunks } from './chunks';
 import { StorageWriteError } from './errors';
 import { DEVICE_KEY, getChunkKey, MANIFEST_KEY, SETTINGS_KEY } from './keys';
 import type { StoredDiary } from './readDiary';
-import { STORAGE_VERSION } from './storedSchema';
+import { deviceStateSchema, RECORD_SCHEMAS, settingsSchema, STORAGE_VERSION } from './storedSchema';
+
+function assertMatchesSchema(name: string, schema: v.GenericSchema, value: unknown): void {
+  const { issues } = v.safeParse(schema, value, { abortEarly: true });
+  if (issues) throw new StorageWriteError(`"${name}" is invalid at ${v.getDotPath(issues[0])}`);
+}
+
+/** One value that `readDiary` refuses would make the whole diary unreadable at the next launch. */
+function assertReadable(change: DiaryChange, diary: Diary): void {
+  for (const name of COLLECTION_NAMES)
+    assertMatchesSchema(name, v.array(RECORD_SCHEMAS[name]), getRecordChange(change, name).added);
+  if (change.settings) assertMatchesSchema(SETTINGS_KEY, settingsSchema, diary.settings);
+  if (change.device) assertMatchesSchema(DEVICE_KEY, deviceStateSchema, diary.device);
+}
 
 /** Writes the keys that `change` affects in one transaction, and returns the resulting state. */
 export async function writeChange(
@@ -14,6 +29,7 @@ export async function writeChange(
   change: DiaryChange,
 ): Promise<StoredDiary> {
   const diary = applyChange(stored.diary, change);
+  assertReadable(change, diary);
   const chunks = new Map(stored.chunks);
   const chunkCounts: Record<string, number> = {};
   const entries: Record<string, string> = {};
