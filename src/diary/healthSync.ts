@@ -29,12 +29,13 @@ export function createHealthSync({
     if (isFullSync) await executeCommand(recordFullHealthSync());
   }
 
-  async function writePendingWeights(): Promise<void> {
-    for (const weightId of store.getState().diary.device.pendingHealthWeightIds) {
-      const entry = store.getState().diary.weights.findLast(({ id }) => id === weightId);
-      const sampleId = entry ? await health.writeWeight(entry) : null;
-      await executeCommand(completeHealthWrite(weightId, sampleId));
-    }
+  async function writePendingWeight(weightId: string): Promise<void> {
+    const { weights, device } = store.getState().diary;
+    // Switching sync off or deleting all data empties the queue while an earlier write runs.
+    if (!device.pendingHealthWeightIds.includes(weightId)) return;
+    const entry = weights.findLast(({ id }) => id === weightId);
+    const sampleId = entry ? await health.writeWeight(entry) : null;
+    await executeCommand(completeHealthWrite(weightId, sampleId));
   }
 
   return coalesceRuns(() =>
@@ -42,11 +43,15 @@ export function createHealthSync({
       if (!store.getState().diary.settings.healthSync) return;
       const { canRead, canWrite } = await health.getAccess();
       store.setState({ isHealthAccessDenied: !canRead || !canWrite });
-      try {
-        if (canWrite) await writePendingWeights();
-      } finally {
-        if (canRead) await importSamples();
-      }
+
+      // A weight that the store refuses must block neither the later ones nor the import.
+      const errors: unknown[] = [];
+      const collectError = (error: unknown) => errors.push(error);
+      const weightIds = canWrite ? store.getState().diary.device.pendingHealthWeightIds : [];
+      for (const weightId of weightIds) await writePendingWeight(weightId).catch(collectError);
+      if (canRead) await importSamples().catch(collectError);
+      if (errors.length > 0)
+        throw new Error(`health sync failed: ${errors.join('; ')}`, { cause: errors[0] });
     }),
   );
 }

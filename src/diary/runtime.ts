@@ -17,7 +17,7 @@ import { createWatchSync } from './watchSync';
 export interface DiaryRuntime {
   readonly services: Services;
   readonly store: DiaryStore;
-  /** Resolves once saved. The reminders and the snapshot follow without delaying the caller. */
+  /** Resolves once saved. Reminders, snapshot and health store follow without delaying the caller. */
   readonly executeCommand: ExecuteCommand;
   /** Resolves once the reminders and the snapshot match the diary. */
   syncOutputs(): Promise<void>;
@@ -38,6 +38,10 @@ function affectsOutputs(change: DiaryChange): boolean {
   );
 }
 
+function queuesHealthWrite(change: DiaryChange): boolean {
+  return (change.device?.pendingHealthWeightIds?.length ?? 0) > 0;
+}
+
 /** Subscribes to the services at once, because their events can arrive with no screen mounted. */
 export function createDiaryRuntime(services: Services): DiaryRuntime {
   const { billing, clock, device, logError, reminders, watch } = services;
@@ -55,6 +59,13 @@ export function createDiaryRuntime(services: Services): DiaryRuntime {
   const syncOutputs = createOutputSync(context, syncLocale);
   const syncHealth = createHealthSync(context);
   const syncWatchInbox = createWatchSync(context);
+
+  /** A screen implies an unlocked phone, which the health store requires. */
+  const executeScreenCommand: ExecuteCommand = async (command) => {
+    const result = await executeCommand(command);
+    if (queuesHealthWrite(result.change)) void syncHealth();
+    return result;
+  };
 
   async function syncLocale(): Promise<void> {
     await runTask('timeZone', queue.syncTimeZone);
@@ -111,7 +122,7 @@ export function createDiaryRuntime(services: Services): DiaryRuntime {
   return {
     services,
     store,
-    executeCommand,
+    executeCommand: executeScreenCommand,
     syncOutputs,
     syncHealth,
     refreshInBackground,
