@@ -1,8 +1,12 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { createDevApp, type DevApp } from './devApp';
 import { DevRoot } from './DevRoot';
+
+// On by default on phones. Without it, a browser leaves inactive tabs focusable.
+enableScreens();
 
 const devAppPromise = createDevApp();
 

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { createContext, use, type JSX } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 // The library's public preview needs Android. This is the function that feeds its native renderer.
 import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
@@ -30,6 +30,7 @@ interface WidgetNode {
     fontFamily: string;
     maxLines: number;
     svgString: string;
+    clickActionData: { uri?: string };
   }>;
 }
 
@@ -77,7 +78,16 @@ function getLinearLayoutStyle({
     : { justifyContent: vertical, alignItems: horizontal, gap: separator?.size };
 }
 
+/** Receives the link of a tapped node, as Android's launcher does. */
+export const OpenUriContext = createContext<((uri: string) => void) | null>(null);
+
 function NodeView({ node }: { node: WidgetNode }) {
+  const openUri = use(OpenUriContext);
+  const uri = node.props.clickActionData?.uri;
+  const tapProps = uri && {
+    onStartShouldSetResponder: () => true,
+    onResponderRelease: () => openUri?.(uri),
+  };
   const { text = '', maxLines, color, fontSize, fontFamily, svgString = null } = node.props;
   const boxStyle = getBoxStyle(node);
   switch (node.type) {
@@ -110,7 +120,7 @@ function NodeView({ node }: { node: WidgetNode }) {
       );
     case 'LinearLayoutWidget':
       return (
-        <View style={[boxStyle, getLinearLayoutStyle(node)]}>
+        <View {...tapProps} style={[boxStyle, getLinearLayoutStyle(node)]}>
           {node.children.map((child, index) => (
             <NodeView key={index} node={child} />
           ))}

@@ -15,6 +15,7 @@ import {
 } from '@/features/widgets/HomeScreenWidgets';
 import { LockScreenWidgets } from '@/features/widgets/LockScreenWidgets';
 import { AndroidWidgetPreview } from './AndroidWidgetPreview';
+import { OpenUriContext } from './AndroidWidgetView';
 import { openAppUrl, useDevApp, usePhoneState } from './panelParts';
 
 const LARGE_WIDGET_ROW_COUNT = 4;
@@ -28,7 +29,7 @@ export function WidgetsSection() {
   const iphoneProps = { display, showsNames: true, onOpenUrl: openAppUrl };
 
   return (
-    <>
+    <OpenUriContext value={openAppUrl}>
       <Text variant="caption">
         These draw the last published snapshot at the panel’s clock. The iPhone ones are likenesses
         of the SwiftUI widgets; the Android ones are the real components.
@@ -74,7 +75,7 @@ export function WidgetsSection() {
           onPress={() => phone.setState({ widgetSnapshot: null })}
         />
       </ChipRow>
-    </>
+    </OpenUriContext>
   );
 }
 

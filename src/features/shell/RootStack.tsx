@@ -1,9 +1,9 @@
 import { Stack, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DialogProvider } from '@/design/Dialog';
 import { useTheme } from '@/design/theme';
-import { ToastHost } from '@/design/Toast';
+import { hideToast, ToastHost } from '@/design/Toast';
 import { useDiaryState } from '@/diary/hooks';
 
 const PUSHED_ROUTES = [
@@ -46,8 +46,8 @@ export function RootStack() {
         contentStyle: { backgroundColor: colors.page },
       }}
     >
+      <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={isOnboarded}>
-        <Stack.Screen name="(tabs)" />
         {PUSHED_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}
@@ -56,7 +56,7 @@ export function RootStack() {
         ))}
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded}>
-        <Stack.Screen name="onboarding/index" />
+        <Stack.Screen name="onboarding/index" options={{ animation: 'none' }} />
       </Stack.Protected>
       <Stack.Protected guard={!isOnboarded && isDisclaimerAccepted}>
         <Stack.Screen name="onboarding/setup" />
@@ -71,6 +71,8 @@ export function RootStack() {
 
 function ScreenOverlays({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
+  // An earlier confirmation must not cover the controls of a newly opened screen.
+  useEffect(hideToast, []);
   return (
     <>
       <DialogProvider>{children}</DialogProvider>

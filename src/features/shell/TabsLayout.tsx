@@ -1,6 +1,8 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { HouseIcon, ListIcon, PlusIcon, SettingsIcon, SyringeIcon } from '@/design/icons';
 import { TabBar } from '@/design/TabBar';
+import { useDiaryState } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 
 const { tabs } = strings.shell;
@@ -13,6 +15,10 @@ const TABS = [
 ];
 
 export function TabsLayout() {
+  const isOnboarded = useDiaryState((state) => state.diary.device.onboardingCompleted);
+  // Every unavailable route falls back to the tabs, so this one redirect covers them all.
+  if (!isOnboarded) return <Redirect href="/onboarding" />;
+
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

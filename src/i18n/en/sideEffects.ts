@@ -20,7 +20,7 @@ export const sideEffects = {
   severest: 'Very severe',
   outOfFive: (severity: number) => `${severity} of 5`,
   thisWeek: 'this week',
-  last: (name: string, severity: number) => `Last: ${name}, ${severity} of 5`,
+  last: (name: string, severity: number) => `Last: ${name}, ${severity}\u00a0of\u00a05`,
   link: (route: Route) => `Link to a ${terms.shotNoun[route]}`,
   noLink: 'No link',
   afterShot: (route: Route, day: string) => `After the ${terms.shotNoun[route]} on ${day}`,
