@@ -73,6 +73,16 @@ export class AppPage {
     return this.screen.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  getPanelButton(name) {
+    return this.panel.getByRole('button', { name, exact: true });
+  }
+
+  /** The usual shot: two taps from Home. */
+  async logShot() {
+    await this.getButton('Log Shot').click();
+    await this.saveForm();
+  }
+
   async answerDialog(name) {
     await this.dialog.getByText(name, { exact: true }).click();
   }
@@ -133,6 +143,10 @@ export class AppPage {
 
   readDiary() {
     return this.page.evaluate(() => globalThis.devApp.runtime.store.getState().diary);
+  }
+
+  readPhoneState() {
+    return this.page.evaluate(() => globalThis.devApp.phone.getState());
   }
 
   allowConsoleError(pattern) {

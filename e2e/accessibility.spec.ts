@@ -3,7 +3,8 @@ import { expect, test } from './AppPage';
 import { doubleTextSize, findClippedText, findSmallTargets } from './layoutChecks';
 import { SCREEN_SEQUENCES } from './screenStates';
 
-const LONG_NAME = 'Semaglutide/cyanocobalamin compounded multidose vial from the mail-order chemist';
+const LONG_NAME =
+  'Semaglutide/cyanocobalamin compounded multidose vial from the mail-order chemist';
 const SETTLE_DURATION_MS = 400;
 
 test.describe.configure({ timeout: 300_000 });
@@ -37,7 +38,10 @@ test.describe('at 320 points wide with an 80-character name', () => {
   test.use({ viewport: { width: 320, height: 640 } });
 
   test.describe('no target is under 44 points and no text is clipped', () => {
-    testEveryScreen(LONG_NAME, async (page) => [...(await page.evaluate(findSmallTargets)), ...(await page.evaluate(findClippedText))]);
+    testEveryScreen(LONG_NAME, async (page) => [
+      ...(await page.evaluate(findSmallTargets)),
+      ...(await page.evaluate(findClippedText)),
+    ]);
   });
 
   test.describe('no doubled text is clipped', () => {

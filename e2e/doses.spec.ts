@@ -2,8 +2,16 @@ import { expect, test } from './AppPage';
 
 const TOTAL_CASES = [
   { name: 'three shots of 0.1 mg', sample: { shotCount: 3, doses: ['0.1'] }, total: '0.3 mg' },
-  { name: 'a hundred shots of 0.07 mg', sample: { shotCount: 100, doses: ['0.07'], skipInterval: 0 }, total: '7 mg' },
-  { name: 'a shot of 0.25 mg and a skip', sample: { shotCount: 2, skipInterval: 2 }, total: '0.25 mg' },
+  {
+    name: 'a hundred shots of 0.07 mg',
+    sample: { shotCount: 100, doses: ['0.07'], skipInterval: 0 },
+    total: '7 mg',
+  },
+  {
+    name: 'a shot of 0.25 mg and a skip',
+    sample: { shotCount: 2, skipInterval: 2 },
+    total: '0.25 mg',
+  },
 ];
 
 for (const { name, sample, total } of TOTAL_CASES) {
@@ -39,7 +47,9 @@ test('0.125 is refused with its reason, stays as typed and is not saved', async 
   await app.getField('Dose').fill('0.125');
   await app.getButton('Save').click();
 
-  await expect(app.screen.getByRole('alert')).toHaveText('Use at most 2 decimals. A dose is never rounded.');
+  await expect(app.screen.getByRole('alert')).toHaveText(
+    'Use at most 2 decimals. A dose is never rounded.',
+  );
   await expect(app.getField('Dose')).toHaveValue('0.125');
   expect((await app.readDiary()).shots).toEqual([]);
 });
@@ -113,6 +123,6 @@ test('the oldest of 520 shots is reachable by scrolling', async ({ app, page }) 
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
-    await expect(app.screen.getByText(/23 Jan 2017/)).toBeInViewport({ timeout: 300 });
+    await expect(app.screen.getByText(/^Mon, 23 Jan 2017/)).toBeInViewport({ timeout: 300 });
   }).toPass();
 });

@@ -32,7 +32,9 @@ test('a failed read offers a retry instead of an empty log', async ({ app }) => 
 
 test('damaged data is left untouched and can be shared', async ({ app, page }) => {
   app.allowConsoleError(/stored key "settings" is invalid/);
-  await page.evaluate(() => globalThis.devApp.standIns.storage.setMany({ settings: '{"heightCm":17' }));
+  await page.evaluate(() =>
+    globalThis.devApp.standIns.storage.setMany({ settings: '{"heightCm":17' }),
+  );
   await app.open();
   const downloadEvent = page.waitForEvent('download');
   await app.getButton('Share raw data').click();
@@ -44,7 +46,9 @@ test('damaged data is left untouched and can be shared', async ({ app, page }) =
 
 test('a render error shows a recovery screen that leads back to the log', async ({ app, page }) => {
   app.allowConsoleError(/simulated render failure/);
-  const formatter = await page.evaluateHandle(() => globalThis.devApp.runtime.store.getState().formatter);
+  const formatter = await page.evaluateHandle(
+    () => globalThis.devApp.runtime.store.getState().formatter,
+  );
   await formatter.evaluate((original) => {
     const formatDose = () => {
       throw new Error('simulated render failure');
@@ -53,7 +57,9 @@ test('a render error shows a recovery screen that leads back to the log', async 
   });
   await expect(app.getHeading('This screen ran into a problem')).toBeVisible();
 
-  await formatter.evaluate((original) => globalThis.devApp.runtime.store.setState({ formatter: original }));
+  await formatter.evaluate((original) =>
+    globalThis.devApp.runtime.store.setState({ formatter: original }),
+  );
   await app.getButton('Try again').click();
   await expect(app.getText('Mon 11 Jan, 08:00')).toBeVisible();
 });

@@ -31,12 +31,18 @@ test('Skip settles the missed dose', async ({ app }) => {
 });
 
 const BANNER_CASES = [
-  { state: { deniesNotifications: true }, title: 'Notifications are off', settings: 'notifications' },
+  {
+    state: { deniesNotifications: true },
+    title: 'Notifications are off',
+    settings: 'notifications',
+  },
   { state: { deniesExactAlarms: true }, title: 'Reminders may be late', settings: 'alarms' },
 ];
 
 for (const { state, title, settings } of BANNER_CASES) {
-  test(`"${title}" links to its system setting and leaves the schedule visible`, async ({ app }) => {
+  test(`"${title}" links to its system setting and leaves the schedule visible`, async ({
+    app,
+  }) => {
     await app.setPhoneState(state);
     await app.foregroundApp();
     await expect(app.getText(title)).toBeVisible();

@@ -6,12 +6,15 @@ export function doubleTextSize() {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
     for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
       if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
+      if (fiber.memoizedProps?.maxFontSizeMultiplier)
+        return fiber.memoizedProps.maxFontSizeMultiplier;
     }
     return 2;
   }
 
-  for (const element of document.querySelectorAll(':is([dir=auto], [dir=auto] span, input):not([data-scaled])')) {
+  for (const element of document.querySelectorAll(
+    ':is([dir=auto], [dir=auto] span, input):not([data-scaled])',
+  )) {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const multiplier = getMultiplier(element);
     element.dataset.scaled = 'true';
@@ -43,13 +46,19 @@ export function findClippedText() {
   }
 
   return [...document.querySelectorAll('div[dir=auto], h1[dir=auto]')]
-    .filter((element) => element.checkVisibility() && element.textContent !== '' && isClipped(element))
+    .filter(
+      (element) => element.checkVisibility() && element.textContent !== '' && isClipped(element),
+    )
     .map((element) => element.textContent);
 }
 
 export function findSmallTargets() {
-  const selector = 'button, input, textarea, [role=link], [role=radio], [role=checkbox], [role=switch], [role=tab]';
+  const selector =
+    'button, input, textarea, [role=link], [role=radio], [role=checkbox], [role=switch], [role=tab]';
   return [...document.querySelectorAll(`:is(${selector}):not(#panel-handle)`)]
-    .filter((element) => element.checkVisibility() && Math.min(element.offsetWidth, element.offsetHeight) < 44)
+    .filter(
+      (element) =>
+        element.checkVisibility() && Math.min(element.offsetWidth, element.offsetHeight) < 44,
+    )
     .map((element) => element.ariaLabel ?? element.textContent);
 }

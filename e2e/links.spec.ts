@@ -1,6 +1,8 @@
 import { expect, test } from './AppPage';
 
-test('a link from a cold start opens Log Shot for its medication, and closing it lands on Home', async ({ app }) => {
+test('a link from a cold start opens Log Shot for its medication, and closing it lands on Home', async ({
+  app,
+}) => {
   await app.openWithSample('twoYears');
   const wegovy = (await app.readDiary()).medications.find(({ name }) => name === 'Wegovy');
   await app.open(`/log/shot?medicationId=${wegovy.id}`);
@@ -9,7 +11,12 @@ test('a link from a cold start opens Log Shot for its medication, and closing it
   await expect(app.getTab('Home')).toHaveAttribute('aria-selected', 'true');
 });
 
-for (const path of ['/log/shot?medicationId=deleted', '/log/weight?id=deleted', '/medication/deleted', '/unknown']) {
+for (const path of [
+  '/log/shot?medicationId=deleted',
+  '/log/weight?id=deleted',
+  '/medication/deleted',
+  '/unknown',
+]) {
   test(`${path} lands on Home`, async ({ app }) => {
     await app.openWithSample('noEntries');
     await app.open(path);
@@ -17,14 +24,21 @@ for (const path of ['/log/shot?medicationId=deleted', '/log/weight?id=deleted', 
   });
 }
 
-for (const path of ['/log/shot?medicationId=deleted', '/plus?feature=widgets', '/onboarding/setup', '/unknown']) {
+for (const path of [
+  '/log/shot?medicationId=deleted',
+  '/plus?feature=widgets',
+  '/onboarding/setup',
+  '/unknown',
+]) {
   test(`${path} lands on the disclaimer before onboarding`, async ({ app }) => {
     await app.open(path);
     await expect(app.getButton('Accept')).toBeVisible();
   });
 }
 
-test('closing Privacy, opened from a cold start before onboarding, lands on the disclaimer', async ({ app }) => {
+test('closing Privacy, opened from a cold start before onboarding, lands on the disclaimer', async ({
+  app,
+}) => {
   await app.open('/privacy');
   await app.getButton('Close').click();
   await expect(app.getButton('Accept')).toBeVisible();

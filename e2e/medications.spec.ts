@@ -17,7 +17,9 @@ test('the list is searchable by ingredient', async ({ app }) => {
   await expect(app.getRow('Ozempic')).toBeHidden();
 });
 
-test('switching to a tablet is free, archives the old medication and says "dose"', async ({ app }) => {
+test('switching to a tablet is free, archives the old medication and says "dose"', async ({
+  app,
+}) => {
   await app.getButton('Switch medication').click();
   await app.getRow('Rybelsus').click();
   await app.getField('Dose, as prescribed').fill('3');
@@ -48,7 +50,11 @@ test.describe('editing', () => {
   test('changing the weekday asks which of two dates comes first', async ({ app }) => {
     await app.getRadio('Fri').click();
     await app.getButton('Save').click();
-    await expect(app.dialog.getByRole('button')).toHaveText(['Fri 8 Jan4 days after your last shot', 'Fri 15 Jan11 days after your last shot', 'Cancel']);
+    await expect(app.dialog.getByRole('button')).toHaveText([
+      'Fri 8 Jan4 days after your last shot',
+      'Fri 15 Jan11 days after your last shot',
+      'Cancel',
+    ]);
     await app.answerDialog('Fri 15 Jan');
     await expect(app.getText('Fri 15 Jan, 08:00')).toBeVisible();
   });
@@ -63,7 +69,10 @@ test.describe('editing', () => {
   });
 });
 
-for (const [answer, shotCount] of [['Keep its shots', 11], ['Delete its shots too', 0]]) {
+for (const [answer, shotCount] of [
+  ['Keep its shots', 11],
+  ['Delete its shots too', 0],
+]) {
   test(`deleting with "${answer}" leaves ${shotCount} shots and no reminders`, async ({ app }) => {
     await app.getRow('Wegovy').click();
     await app.getRow('Delete medication').click();

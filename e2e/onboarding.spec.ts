@@ -49,7 +49,11 @@ test('the set-up page saves the height and the switches', async ({ app }) => {
   await app.getButton('Continue').click();
 
   await expect(app.getHeading('Add medication')).toBeVisible();
-  expect((await app.readDiary()).settings).toMatchObject({ heightCm: 170, nutritionEnabled: true, healthSync: true });
+  expect((await app.readDiary()).settings).toMatchObject({
+    heightCm: 170,
+    nutritionEnabled: true,
+    healthSync: true,
+  });
 });
 
 test('closing Add medication leads to the empty Home', async ({ app }) => {

@@ -6,7 +6,9 @@ test.beforeEach(async ({ app }) => {
   await app.openWithSample('noEntries');
 });
 
-test('the Paywall names the tapped feature and continues to it after the purchase', async ({ app }) => {
+test('the Paywall names the tapped feature and continues to it after the purchase', async ({
+  app,
+}) => {
   await app.getButton('Log Shot').click();
   await app.screen.getByRole('radio', { name: 'Right thigh' }).click();
   await expect(app.getText('Record all eight injection sites.')).toBeVisible();
@@ -29,7 +31,9 @@ test.describe('on the Paywall', () => {
     await expect(app.getButton(START_TRIAL)).toBeEnabled();
   });
 
-  test('the trial ends after seven days with the app open, and is not offered again', async ({ app }) => {
+  test('the trial ends after seven days with the app open, and is not offered again', async ({
+    app,
+  }) => {
     await app.getButton(START_TRIAL).click();
     await expect(app.getText('Plus trial · Ends Thu 14 Jan')).toBeVisible();
     await app.setClock('2027-01-14T12:05');
@@ -59,7 +63,9 @@ test.describe('on the Paywall', () => {
   };
 
   for (const [storeBehavior, message] of Object.entries(MESSAGES_BY_BEHAVIOR)) {
-    test(`a ${storeBehavior} store shows a message and leaves the tier unchanged`, async ({ app }) => {
+    test(`a ${storeBehavior} store shows a message and leaves the tier unchanged`, async ({
+      app,
+    }) => {
       app.allowConsoleError(/simulated store failure/);
       await app.setPhoneState({ storeBehavior });
       await app.getButton(START_TRIAL).click();
@@ -77,7 +83,9 @@ test('an unavailable store is explained, with nothing to buy', async ({ app }) =
 });
 
 test('Restore purchases in Settings activates an existing subscription', async ({ app }) => {
-  await app.setPhoneState({ subscription: { isTrial: false, expiresAt: Date.parse('2027-03-01T12:00Z') } });
+  await app.setPhoneState({
+    subscription: { isTrial: false, expiresAt: Date.parse('2027-03-01T12:00Z') },
+  });
   await app.getTab('Settings').click();
   await app.getRow('Restore purchases').click();
   await expect(app.getRow('Plus is active')).toContainText('Paid until Mon 1 Mar');

@@ -54,14 +54,19 @@ async function addSecondMedication(app, productName, customName) {
 test('a custom medication turns read-only when Plus ends, and says why', async ({ app }) => {
   await addSecondMedication(app, 'Custom', 'Compounded');
   await app.expirePlus();
-  await expect(app.screen.getByRole('group', { name: 'Compounded' })).toContainText('custom medication needs Plus');
+  await expect(app.screen.getByRole('group', { name: 'Compounded' })).toContainText(
+    'custom medication needs Plus',
+  );
 });
 
 test.describe('with two medications', () => {
   test.beforeEach(({ app }) => addSecondMedication(app, 'Rybelsus'));
 
   test('Home lists the soonest dose first', async ({ app }) => {
-    await expect(app.screen.getByRole('group').getByRole('heading')).toHaveText(['Rybelsus', 'Wegovy']);
+    await expect(app.screen.getByRole('group').getByRole('heading')).toHaveText([
+      'Rybelsus',
+      'Wegovy',
+    ]);
   });
 
   test('choosing the other medication in the form prefills its own dose', async ({ app }) => {
@@ -80,7 +85,9 @@ test.describe('with two medications', () => {
     await expect(app.screen.getByRole('heading', { name: /mg$/ })).toHaveText(['3 mg']);
   });
 
-  test('the end of Plus leaves one writable, the other readable and both reminded', async ({ app }) => {
+  test('the end of Plus leaves one writable, the other readable and both reminded', async ({
+    app,
+  }) => {
     await app.logShot();
     await app.expirePlus();
     await expect(app.getButton('Log Shot')).toBeVisible();
@@ -88,9 +95,9 @@ test.describe('with two medications', () => {
     await expect(app.screen.getByRole('group', { name: 'Rybelsus' })).toContainText('Read-only');
 
     const { pendingNotifications } = await app.readPhoneState();
-    expect(new Set(pendingNotifications.map(({ title, actions }) => `${title}: ${actions}`))).toEqual(
-      new Set(['Wegovy 0.25 mg due: take,snooze,skip', 'Rybelsus 3 mg due: snooze']),
-    );
+    expect(
+      new Set(pendingNotifications.map(({ title, actions }) => `${title}: ${actions}`)),
+    ).toEqual(new Set(['Wegovy 0.25 mg due: take,snooze,skip', 'Rybelsus 3 mg due: snooze']));
   });
 
   test('without Plus the other medication can be made the writable one', async ({ app }) => {

@@ -8,7 +8,9 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('a reminder states the day and time, without the name or dose', async ({ app }) => {
-  await expect(app.panel.getByRole('article')).toHaveText('Shot dueMon 11 Jan, 08:00TakeSnoozeSkip');
+  await expect(app.panel.getByRole('article')).toHaveText(
+    'Shot dueMon 11 Jan, 08:00TakeSnoozeSkip',
+  );
 });
 
 test('Snooze fires again after one hour', async ({ app }) => {

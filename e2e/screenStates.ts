@@ -1,11 +1,33 @@
 const openPath = (path) => (app) => app.open(path);
 
 const PATHS = [
-  '/', '/history', '/history?tab=weight', '/history?tab=sideEffects', '/history?tab=nutrition', '/history?tab=metrics',
-  '/log', '/medications', '/settings', '/log/shot', '/log/weight', '/log/side-effect', '/log/nutrition',
-  '/medication/new', '/metrics', '/metrics/edit', '/settings/units', '/settings/reminders', '/settings/widgets',
-  '/settings/watch', '/settings/maintenance', '/settings/export', '/settings/import', '/settings/delete',
-  '/plus', '/privacy', '/terms',
+  '/',
+  '/history',
+  '/history?tab=weight',
+  '/history?tab=sideEffects',
+  '/history?tab=nutrition',
+  '/history?tab=metrics',
+  '/log',
+  '/medications',
+  '/settings',
+  '/log/shot',
+  '/log/weight',
+  '/log/side-effect',
+  '/log/nutrition',
+  '/medication/new',
+  '/metrics',
+  '/metrics/edit',
+  '/settings/units',
+  '/settings/reminders',
+  '/settings/widgets',
+  '/settings/watch',
+  '/settings/maintenance',
+  '/settings/export',
+  '/settings/import',
+  '/settings/delete',
+  '/plus',
+  '/privacy',
+  '/terms',
 ];
 
 /**

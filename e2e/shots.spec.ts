@@ -54,8 +54,13 @@ test('a second shot for a taken dose is saved as extra after a confirmation', as
   expect((await app.readDiary()).shots.map((shot) => shot.countsFor)).toEqual(['2027-01-11', null]);
 });
 
-for (const [answer, scheduledDose] of [['Use 0.5 mg from now on', '0.5'], ['Only this shot', '0.25']]) {
-  test(`a new dose answered with "${answer}" prefills ${scheduledDose} next time`, async ({ app }) => {
+for (const [answer, scheduledDose] of [
+  ['Use 0.5 mg from now on', '0.5'],
+  ['Only this shot', '0.25'],
+]) {
+  test(`a new dose answered with "${answer}" prefills ${scheduledDose} next time`, async ({
+    app,
+  }) => {
     await app.getButton('Log Shot').click();
     await app.getField('Dose').fill('0.5');
     await app.getButton('Save').click();

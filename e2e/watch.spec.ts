@@ -57,5 +57,7 @@ test('an action that cannot be applied is shown on Home', async ({ app }) => {
   await toggleRange(app);
 
   await expect(app.getText('A watch entry was not added')).toBeVisible();
-  await expect(app.screen).toContainText(/0\.25 mg · Right thigh · Today, .* Its medication has been deleted/);
+  await expect(app.screen).toContainText(
+    /0\.25 mg · Right thigh · Today, .* Its medication has been deleted/,
+  );
 });

@@ -65,7 +65,9 @@ for (const weightCount of [1, 2, 3650]) {
     await app.openWithSample('noEntries', { shotCount: 520, weightCount });
     await app.openHistory('Weight');
     await app.getRadio('All').click();
-    await expect(app.screen.getByRole('img', { name: 'Weight chart' })).toHaveAccessibleName(new RegExp(`: ${weightCount} entr`));
+    await expect(app.screen.getByRole('img', { name: 'Weight chart' })).toHaveAccessibleName(
+      new RegExp(`: ${weightCount} entr`),
+    );
   });
 }
 

@@ -40,7 +40,9 @@ for (const { time, iphoneText, androidText } of STATE_CASES) {
   });
 }
 
-test('the lock screen and Android show the name only after the setting is switched on', async ({ app }) => {
+test('the lock screen and Android show the name only after the setting is switched on', async ({
+  app,
+}) => {
   await expect(getWidget(app, 'iPhone lock screen')).not.toContainText('Wegovy');
   await expect(getWidget(app, 'Android medium')).not.toContainText('Wegovy');
   await app.getTab('Settings').click();
