@@ -48,8 +48,8 @@ export function createRowBuilders(diary: Diary, formatter: Formatter): RowBuilde
     shots(shot) {
       const medication = medicationsById.get(shot.medicationId);
       return {
-        ...toTimeColumns(shot.takenAt),
         entry: text.shot[medication?.route ?? 'injection'],
+        ...toTimeColumns(shot.takenAt),
         name: medication?.name,
         status: text.statuses[shot.status],
         ...(isTaken(shot) && { dose: formatDoseAmount(shot.dose), doseUnit: shot.dose.unit }),
@@ -62,8 +62,8 @@ export function createRowBuilders(diary: Diary, formatter: Formatter): RowBuilde
     weights(entry) {
       const bmi = calculateBmi(entry.kg, diary.settings.heightCm);
       return {
-        ...toTimeColumns(entry.measuredAt),
         entry: text.weight,
+        ...toTimeColumns(entry.measuredAt),
         weight: formatWeightAmount(entry.kg, weightUnit),
         weightUnit,
         bmi: bmi === null ? null : roundDecimal(bmi, 1),
@@ -71,8 +71,8 @@ export function createRowBuilders(diary: Diary, formatter: Formatter): RowBuilde
       };
     },
     sideEffects: (entry) => ({
-      ...toTimeColumns(entry.occurredAt),
       entry: text.sideEffect,
+      ...toTimeColumns(entry.occurredAt),
       name: terms.sideEffects[entry.type],
       severity: entry.severity,
       linkedShot: formatLinkedShot(entry.shotId),
@@ -83,8 +83,8 @@ export function createRowBuilders(diary: Diary, formatter: Formatter): RowBuilde
     metricEntries(entry) {
       const metric = metricsById.get(entry.metricId);
       return {
-        ...toTimeColumns(entry.recordedAt),
         name: metric?.name,
+        ...toTimeColumns(entry.recordedAt),
         ...(metric?.kind === 'scale1to5'
           ? { entry: text.sideEffect, severity: entry.value }
           : { entry: text.metric, value: entry.value, valueUnit: metric?.unit }),
