@@ -17,8 +17,8 @@ import * as remoteSteps from './remoteSteps';
 import * as systemSteps from './systemSteps';
 
 // Steps come in bursts, because most faults need several steps within one dose interval.
-const BURST_COUNT = 5;
-const STEPS_PER_BURST = 10;
+const BURST_COUNT = 3;
+const BURST_LENGTHS = [3, 4, 5, 14];
 const BURST_INTERVAL_MS = (731 * DAY_MS) / (BURST_COUNT - 1);
 const FAULT_PROBABILITY = 0.4;
 const UNDO_PROBABILITY = 0.2;
@@ -117,13 +117,14 @@ async function runStep(history, createStep) {
   }
 }
 
-async function runSteps(history) {
+async function runSteps(history, lengthFactor) {
   const { app, random } = history;
   const startTime = app.now;
   await runStep(history, systemSteps.togglePlus);
   for (let burstIndex = 0; burstIndex < BURST_COUNT; burstIndex++) {
     app.setTime(startTime + burstIndex * BURST_INTERVAL_MS);
-    for (let stepIndex = 0; stepIndex < STEPS_PER_BURST; stepIndex++) {
+    const burstLength = random.pickItem(BURST_LENGTHS) * lengthFactor;
+    for (let stepIndex = 0; stepIndex < burstLength; stepIndex++) {
       app.setTime(
         app.now + random.getInteger(60_000, random.pickItem([HOUR_MS, DAY_MS, 7 * DAY_MS])),
       );
@@ -140,8 +141,11 @@ async function runSteps(history) {
   await runStep(history, systemSteps.travel);
 }
 
-/** Simulates two years of use. Rejects with the seed and the steps if an invariant fails. */
-export async function runHistory(seed) {
+/**
+ * Simulates two years of use in about 20 × `lengthFactor` steps.
+ * Rejects with the seed and the steps if an invariant fails.
+ */
+export async function runHistory(seed, lengthFactor) {
   // Hashed, because consecutive seeds give this generator correlated sequences.
   const random = createRandom(createHash('sha256').update(String(seed)).digest().readUInt32BE());
   setTimeZone(random.pickItem(TIME_ZONES));
@@ -159,14 +163,14 @@ export async function runHistory(seed) {
   };
 
   try {
-    await runSteps(history);
+    await runSteps(history, lengthFactor);
   } catch (error) {
     const lines = history.trace.map(
       ({ time, name, kind = '', call = '' }) =>
         `${new Date(time).toISOString()} ${name} ${kind} ${call}`,
     );
     throw new Error(
-      `history with seed ${seed} failed in ${getTimeZone()}:\n${lines.join('\n')}\n${error.stack}`,
+      `history with seed ${seed} and length factor ${lengthFactor} failed in ${getTimeZone()}:\n${lines.join('\n')}\n${error.stack}`,
     );
   }
   return { stepCount: history.trace.length, faultCount: history.faultCount };

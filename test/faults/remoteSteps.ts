@@ -111,11 +111,11 @@ function acceptWatchShot({ app, model }, { id, medicationId, performedAt, doseAm
 }
 
 function acceptWatchAction({ app, model }, action) {
-  const { id, kind, performedAt, severity } = action;
+  const { id, kind, performedAt, sideEffectType: type, severity } = action;
   if (kind === 'shot') acceptWatchShot({ app, model }, action);
   else if (kind === 'weight')
     model.putRecord('weights', { id, kg: action.weightTenths / 10, measuredAt: performedAt });
-  else model.putRecord('sideEffects', { id, severity, occurredAt: performedAt });
+  else model.putRecord('sideEffects', { id, type, severity, occurredAt: performedAt });
 }
 
 /** Delivers the waiting actions newest first, together with repeats of earlier ones. */

@@ -1,18 +1,24 @@
-// Usage: npm run test:faults -- [history count] [first seed]
-// Runs outside Jest, whose sandbox makes a history several times slower.
+// Usage: npm run test:faults -- [history count] [first seed] [length factor]
+// Runs outside Jest, whose sandbox makes a history slower.
 import { runHistory } from './history';
 
-async function runHistories(historyCount = 10_000, firstSeed = 1) {
-  if (!(historyCount > 0) || !Number.isInteger(firstSeed))
-    throw new Error(`invalid history count ${historyCount} or first seed ${firstSeed}`);
-  let stepCount = 0;
-  let faultCount = 0;
-  for (let seed = firstSeed; seed < firstSeed + historyCount; seed++) {
-    const result = await runHistory(seed);
-    stepCount += result.stepCount;
-    faultCount += result.faultCount;
-  }
-  console.log(`${historyCount} histories passed: ${stepCount} steps, ${faultCount} with a fault`);
+function reportFailure(error) {
+  console.error(error);
+  process.exitCode = 1;
+}
+
+async function runHistories(historyCount = 10_000, firstSeed = 1, lengthFactor = 1) {
+  if (
+    ![historyCount, firstSeed, lengthFactor].every((value) => Number.isInteger(value) && value > 0)
+  )
+    throw new Error('history count, first seed and length factor must be positive integers');
+  const results = [];
+  for (let seed = firstSeed; seed < firstSeed + historyCount; seed++)
+    await runHistory(seed, lengthFactor).then((result) => results.push(result), reportFailure);
+
+  const sumField = (field) => results.reduce((sum, result) => sum + result[field], 0);
+  console.log(`${results.length} of ${historyCount} histories passed`);
+  console.log(`${sumField('stepCount')} steps, ${sumField('faultCount')} with a fault`);
 }
 
 globalThis.getTimeZone = () => process.env.TZ;
@@ -20,7 +26,4 @@ globalThis.setTimeZone = (timeZone) => {
   process.env.TZ = timeZone;
 };
 
-runHistories(...process.argv.slice(2).map(Number)).catch((error) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runHistories(...process.argv.slice(2).map(Number)).catch(reportFailure);
