@@ -26,7 +26,7 @@ export function WatchSection() {
         <Specimen label="Watch app (likeness)" width={230}>
           <WatchLikeness snapshot={snapshot} display={display} />
         </Specimen>
-        <Specimen label="Complications (likeness)" width={230}>
+        <Specimen label="Complications (likeness)" width={250}>
           <LockScreenWidgets display={display} showsNames={snapshot?.showsNames ?? false} />
         </Specimen>
       </Row>

@@ -41,7 +41,7 @@ export function WidgetsSection() {
         <Specimen label="iPhone medium (likeness)" width={358}>
           <MediumWidget {...iphoneProps} />
         </Specimen>
-        <Specimen label="iPhone lock screen (likeness)" width={226}>
+        <Specimen label="iPhone lock screen (likeness)" width={250}>
           <LockScreenWidgets display={display} showsNames={snapshot?.showsNames ?? false} />
         </Specimen>
         <Specimen label="Android small">

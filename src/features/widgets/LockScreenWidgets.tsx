@@ -11,7 +11,7 @@ import { describeDisplay, type WidgetProps } from './widgetContent';
 export function LockScreenWidgets(props: WidgetProps) {
   const { onHeader: white } = useTheme().colors;
   const styles = useStyles();
-  const { icon, title, headline, detail, summary } = describeDisplay(props);
+  const { icon, summary } = describeDisplay(props);
   const entry = props.display.kind === 'countdowns' ? props.display.countdowns[0].entry : undefined;
   const ringColors = { track: `${white}4D`, arc: white, value: white, caption: white };
   return (
@@ -22,7 +22,7 @@ export function LockScreenWidgets(props: WidgetProps) {
           {summary}
         </Text>
       </Row>
-      <Row wrap>
+      <Row wrap gap="md">
         {entry ? (
           <Ring
             size={58}
@@ -35,24 +35,37 @@ export function LockScreenWidgets(props: WidgetProps) {
           <Icon icon={icon} color="onHeader" size={32} />
         )}
         <View style={styles.rectangular}>
-          <Text variant="smallLabel" color="onHeader" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="heading" color="onHeader">
-            {headline}
-          </Text>
-          <Text variant="caption" color="onHeader">
-            {detail}
-          </Text>
+          <RectangularLines {...props} />
         </View>
       </Row>
     </View>
   );
 }
 
+function RectangularLines(props: WidgetProps) {
+  const { title, headline, detail, footer, summary } = describeDisplay(props);
+  const countdown = props.display.kind === 'countdowns' ? props.display.countdowns[0] : undefined;
+  const isShotDay = countdown?.entry.phase === 'shotDay' || countdown?.entry.phase === 'due';
+
+  let lines = [title, headline, detail];
+  if (countdown && isShotDay)
+    lines = [countdown.medication.shotDayTitle, headline, props.showsNames ? title : detail];
+  else if (countdown) lines = [summary, detail, props.showsNames ? title : footer];
+
+  return lines.map((line, index) => (
+    <Text
+      key={index}
+      variant={line === headline || line === summary ? 'heading' : 'caption'}
+      color="onHeader"
+      numberOfLines={1}
+    >
+      {line}
+    </Text>
+  ));
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   lockScreen: {
-    flexGrow: 1,
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import { selectDisplay } from '@/core/snapshot';
-import { Card, ListCard, SectionHeading } from '@/design/Card';
+import { Card, Footnote, ListCard, SectionHeading } from '@/design/Card';
 import { LayoutGridIcon, LockIcon } from '@/design/icons';
-import { Row } from '@/design/layout';
+import { Cell, Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
 import { Screen } from '@/design/Screen';
 import { useDiary, useFormatter, useNow, useRuntime } from '@/diary/hooks';
@@ -31,10 +31,13 @@ export function WidgetsScreen() {
       <Screen title={text.title} exit="back">
         <SectionHeading title={text.preview} />
         <MediumWidget {...homeScreenProps} />
-        <Row wrap gap="md" align="stretch">
+        <Row wrap gap="md">
           <SmallWidget {...homeScreenProps} />
-          {isIphone && <LockScreenWidgets display={display} showsNames={snapshot.showsNames} />}
+          <Cell minWidth={120}>
+            <Footnote>{text.previewNote}</Footnote>
+          </Cell>
         </Row>
+        {isIphone && <LockScreenWidgets display={display} showsNames={snapshot.showsNames} />}
         <ListCard>
           <MedicationNamesRow />
         </ListCard>

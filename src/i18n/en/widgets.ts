@@ -1,6 +1,8 @@
 export const widgets = {
   title: 'Widgets',
   preview: 'Live preview',
+  previewNote:
+    'Widgets keep counting without the app being opened, and change as soon as you log or skip a dose.',
   howToAdd: 'How to add one',
   homeScreen: 'Home screen',
   homeScreenSteps: {
