@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { ThemeProvider } from '@/design/ThemeProvider';
 import { createDevApp, type DevApp } from './devApp';
 import { DevRoot } from './DevRoot';
 
@@ -13,5 +14,11 @@ const devAppPromise = createDevApp();
 registerRootComponent(function DevEntry() {
   const [devApp, setDevApp] = useState<DevApp>();
   useEffect(() => void devAppPromise.then(setDevApp), []);
-  return devApp && <DevRoot devApp={devApp} />;
+  return (
+    devApp && (
+      <ThemeProvider>
+        <DevRoot devApp={devApp} />
+      </ThemeProvider>
+    )
+  );
 });

@@ -35,8 +35,9 @@ export function findClippedText() {
     const { top, bottom } = element.getBoundingClientRect();
 
     for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
-      const { backgroundColor, overflowY } = getComputedStyle(ancestor);
+      const { backgroundColor, overflowX, overflowY } = getComputedStyle(ancestor);
       if (backgroundColor === 'rgba(0, 0, 0, 0)' && overflowY === 'visible') continue;
+      if (overflowX === 'auto') return false;
       const box = ancestor.getBoundingClientRect();
       if (left < box.left - TOLERANCE || right > box.right + TOLERANCE) return true;
       if (overflowY === 'auto') return false;

@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider } from '@/design/ThemeProvider';
 import { RuntimeContext } from '@/diary/hooks';
 import type { DiaryRuntime } from '@/diary/runtime';
 import { DatePickerContext } from '@/features/shared/dateFields';
@@ -17,7 +18,9 @@ export function App(props: AppProps) {
     <GestureHandlerRootView>
       <RuntimeContext value={props.runtime}>
         <DatePickerContext value={props.DatePicker}>
-          <ExpoRoot context={routes} />
+          <ThemeProvider>
+            <ExpoRoot context={routes} />
+          </ThemeProvider>
         </DatePickerContext>
       </RuntimeContext>
     </GestureHandlerRootView>

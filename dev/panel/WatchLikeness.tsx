@@ -5,6 +5,7 @@ import type { WatchAction } from '@/core/watchAction';
 import { Cell, Row } from '@/design/layout';
 import { getRingColors, Ring } from '@/design/Ring';
 import { darkColors, spacing } from '@/design/tokens';
+import { describeRing } from '@/features/widgets/widgetContent';
 import { strings } from '@/i18n/strings';
 import { useDevApp, usePhoneState } from './panelParts';
 import { WatchShotForm, WatchSideEffectForm, WatchWeightForm } from './WatchForms';
@@ -63,9 +64,7 @@ function WatchContent({ snapshot, display }: WatchLikenessProps) {
           <Row>
             <Ring
               size={70}
-              progress={entry.progress}
-              value={entry.ringValue}
-              caption={entry.ringUnit}
+              {...describeRing(entry)}
               colors={getRingColors(darkColors, entry.phase === 'notLogged' ? 'notice' : 'accent')}
             />
             <Cell>

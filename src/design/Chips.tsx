@@ -54,7 +54,6 @@ interface ChipGroupProps<Value> {
   readonly getLabel: (option: Value) => string;
   readonly value: Value | null;
   readonly onChange: (value: Value) => void;
-  readonly role?: 'radio' | 'tab';
   readonly fill?: boolean;
   /** Further chips after the options. */
   readonly children?: ReactNode;
@@ -67,20 +66,15 @@ export function ChipGroup<Value extends string | number>({
   getLabel,
   value,
   onChange,
-  role = 'radio',
   fill,
   children,
 }: ChipGroupProps<Value>) {
   return (
-    <ChipRow
-      label={label}
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
-      isDense={fill && options.length > 5}
-    >
+    <ChipRow label={label} role="radiogroup" isDense={fill && options.length > 5}>
       {options.map((option) => (
         <Chip
           key={option}
-          role={role}
+          role="radio"
           label={getLabel(option)}
           isSelected={option === value}
           fill={fill}
@@ -94,7 +88,7 @@ export function ChipGroup<Value extends string | number>({
 
 interface ChipRowProps {
   readonly label: string;
-  readonly role: 'group' | 'radiogroup' | 'tablist';
+  readonly role: 'group' | 'radiogroup';
   readonly isDense?: boolean;
   readonly children: ReactNode;
 }

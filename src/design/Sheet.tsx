@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { radii, spacing } from './tokens';
+import { darkColors, radii, spacing } from './tokens';
 
 interface SheetProps {
   readonly title: string;
@@ -26,14 +26,21 @@ export function Sheet({ title, isVisible, onRequestClose, onHidden, children }: 
     <ReactNativeModal
       aria-label={title}
       isVisible={isVisible}
-      onBackdropPress={onRequestClose}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onRequestClose}
       onModalHide={onHidden}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropOpacity={0.5}
+      backdropOpacity={0.6}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -53,6 +60,7 @@ export function Sheet({ title, isVisible, onRequestClose, onHidden, children }: 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: darkColors.page },
   modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
     maxHeight: '88%',

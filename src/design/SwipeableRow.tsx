@@ -1,23 +1,22 @@
-import { useEffect, useState } from 'react';
+import { use } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { strings } from '@/i18n/strings';
 import { Divider } from './Card';
 import { Icon } from './Icon';
 import { TrashIcon } from './icons';
 import { ListRow, type ListRowContent } from './ListRow';
+import { SwipeContext } from './SwipeArea';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radii, spacing } from './tokens';
 
-const ACTION_WIDTH = 88;
-const DELETE_THRESHOLD = 64;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: strings.common.delete }];
 
-interface SwipeableRowProps extends ListRowContent {
-  /** Changes when the list recycles this row for another record. */
-  readonly itemKey: string;
+interface SwipeableRowProps {
+  readonly rowKey: string;
+  readonly content: ListRowContent;
   readonly isFirst: boolean;
   readonly isLast: boolean;
   readonly onPress: () => void;
@@ -27,59 +26,60 @@ interface SwipeableRowProps extends ListRowContent {
 
 /** One slice of a list card. A swipe to the left, or the screen reader's action, calls `onDelete`. */
 export function SwipeableRow({
-  itemKey,
+  rowKey,
+  content,
   isFirst,
   isLast,
   onPress,
   onDelete,
-  ...content
 }: SwipeableRowProps) {
   const styles = useStyles();
-  const [isSwiping, setSwiping] = useState(false);
-  const offsetX = useSharedValue(0);
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const swipe = use(SwipeContext);
+  if (!swipe) throw new Error('SwipeableRow requires a SwipeArea');
+  const { store, offsetX } = swipe;
+  const isSwiped = useStore(store, (state) => state.swipedRow?.rowKey === rowKey);
 
-  useEffect(() => offsetX.set(0), [itemKey, offsetX]);
-
-  async function finishSwipe(isPastThreshold: boolean) {
-    if (isPastThreshold) {
-      offsetX.set(withTiming(-ACTION_WIDTH));
-      await onDelete();
-    }
-    offsetX.set(withTiming(0, { duration: 160 }, () => scheduleOnRN(setSwiping, false)));
+  function markAsTouched() {
+    store.setState({ touchedRow: { rowKey, onDelete } });
+    return false;
   }
 
-  const swipe = Gesture.Pan()
-    .activeOffsetX(-12)
-    .failOffsetY([-12, 12])
-    .onStart(() => scheduleOnRN(setSwiping, true))
-    .onUpdate(({ translationX }) => offsetX.set(Math.min(0, translationX)))
-    .onEnd(({ translationX }, isSuccessful) =>
-      scheduleOnRN(finishSwipe, isSuccessful && translationX < -DELETE_THRESHOLD),
-    );
-
   return (
-    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
-      {isSwiping && (
-        <View style={styles.action}>
-          <Icon icon={TrashIcon} color="danger" />
-          <Text variant="smallLabel" color="danger">
-            {strings.common.delete}
-          </Text>
-        </View>
-      )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.row, offsetStyle]}>
-          {!isFirst && <Divider />}
-          <ListRow
-            {...content}
-            disabled={isSwiping}
-            onPress={onPress}
-            accessibilityActions={[{ name: 'delete', label: strings.common.delete }]}
-            onAccessibilityAction={onDelete}
-          />
-        </Animated.View>
-      </GestureDetector>
+    <View
+      onStartShouldSetResponderCapture={markAsTouched}
+      style={[styles.slice, isFirst && styles.first, isLast && styles.last]}
+    >
+      {!isFirst && <Divider />}
+      <ListRow
+        {...content}
+        disabled={isSwiped}
+        onPress={onPress}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onDelete}
+      />
+      {isSwiped && <SwipeOverlay content={content} offsetX={offsetX} />}
+    </View>
+  );
+}
+
+function SwipeOverlay({
+  content,
+  offsetX,
+}: {
+  content: ListRowContent;
+  offsetX: SharedValue<number>;
+}) {
+  const styles = useStyles();
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  return (
+    <View aria-hidden style={[styles.overlay, styles.action]}>
+      <Icon icon={TrashIcon} color="danger" />
+      <Text variant="smallLabel" color="danger">
+        {strings.common.delete}
+      </Text>
+      <Animated.View style={[styles.overlay, styles.row, offsetStyle]}>
+        <ListRow {...content} />
+      </Animated.View>
     </View>
   );
 }
@@ -87,6 +87,7 @@ export function SwipeableRow({
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
   slice: {
     overflow: 'hidden',
+    paddingHorizontal: spacing.lg - 1,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: scheme === 'dark' ? colors.line : colors.card,
@@ -98,10 +99,13 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  row: { paddingHorizontal: spacing.lg - 1, backgroundColor: colors.card },
+  row: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg - 1,
+    backgroundColor: colors.card,
+  },
+  overlay: { position: 'absolute', inset: 0 },
   action: {
-    position: 'absolute',
-    inset: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from './theme';
+import { createThemedStyles, mapToStyles } from './theme';
 import { fontFamilies, type ColorName } from './tokens';
 
 interface TextProps extends NativeTextProps {
@@ -9,17 +9,24 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps) {
-  const { colors } = useTheme();
-  const textColor = colors[color ?? (variant === 'caption' ? 'quietText' : 'text')];
+  const colorStyle = useColorStyles()[color ?? (variant === 'caption' ? 'quietText' : 'text')];
   return (
     <NativeText
       {...props}
-      style={[styles.text, variants[variant], { color: textColor, textAlign: align }, style]}
+      style={[styles.text, variants[variant], colorStyle, align && styles[align], style]}
     />
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1, maxWidth: '100%' } });
+const useColorStyles = createThemedStyles(({ colors }) =>
+  mapToStyles(colors, (color) => ({ color })),
+);
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 const variants = StyleSheet.create({
   display: {

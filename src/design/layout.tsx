@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { mapToStyles, useFontScale } from './theme';
 import { spacing } from './tokens';
 
 type Gap = keyof typeof spacing;
 
 export function Column({ gap, style, ...props }: ViewProps & { gap: Gap }) {
-  return <View {...props} style={[{ gap: spacing[gap] }, style]} />;
+  return <View {...props} style={[gaps[gap], style]} />;
 }
 
 interface RowProps extends ViewProps {
@@ -14,7 +15,7 @@ interface RowProps extends ViewProps {
   readonly wrap?: boolean;
   /** Pushes the first and last child to the edges. */
   readonly spread?: boolean;
-  readonly align?: 'center' | 'baseline' | 'stretch' | 'flex-start' | 'flex-end';
+  readonly align?: keyof typeof alignments;
 }
 
 export function Row({ gap = 'sm', wrap, spread, align = 'center', style, ...props }: RowProps) {
@@ -25,7 +26,8 @@ export function Row({ gap = 'sm', wrap, spread, align = 'center', style, ...prop
         styles.row,
         wrap && styles.wrap,
         spread && styles.spread,
-        { gap: spacing[gap], alignItems: align },
+        gaps[gap],
+        alignments[align],
         style,
       ]}
     />
@@ -34,9 +36,18 @@ export function Row({ gap = 'sm', wrap, spread, align = 'center', style, ...prop
 
 /** Fills the free width of a `Row`. In a wrapping row it keeps `minWidth`, scaled with the text size. */
 export function Cell({ minWidth = 0, children }: { minWidth?: number; children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return <View style={[styles.cell, { flexBasis: minWidth * fontScale }]}>{children}</View>;
 }
+
+const gaps = StyleSheet.create(mapToStyles(spacing, (gap) => ({ gap })));
+
+const alignments = StyleSheet.create({
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', maxWidth: '100%' },

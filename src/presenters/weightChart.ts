@@ -6,6 +6,9 @@ import { sliceByDateRange, type DateRange } from '@/core/periods';
 import { convertFromKg, type WeightUnit } from '@/core/weight';
 import type { Formatter } from '@/i18n/formatter';
 
+/** Keeps day-to-day variation from filling the whole chart. */
+const MIN_AXIS_SPAN_KG = 3;
+
 interface WeightChartSource extends Pick<Diary, 'weights' | 'medications' | 'shots'> {
   readonly range: DateRange;
   readonly unit: WeightUnit;
@@ -19,11 +22,12 @@ export function buildWeightChartData(
 ): TimeChartData {
   const { weights, range, unit, band } = source;
   const periods = getSequentialDosePeriods(source);
-  const hasSeveralMedications = periods.some(
-    ({ medication }) => medication !== periods[0]?.medication,
+  const hasSeveralMedications = source.shots.some(
+    ({ medicationId }) => medicationId !== periods[0]?.medication.id,
   );
   return {
     range,
+    minValueSpan: convertFromKg(MIN_AXIS_SPAN_KG, unit),
     points: sliceByDateRange(weights, range, (entry) => entry.measuredAt).map((entry) => ({
       instant: entry.measuredAt,
       value: convertFromKg(entry.kg, unit),

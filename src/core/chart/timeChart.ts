@@ -46,6 +46,8 @@ export interface TimeChartData {
   readonly valueBand?: ValueRange;
   /** Values that the value axis always includes. */
   readonly axisValues?: readonly number[];
+  /** The least distance from the bottom of the value axis to its top. 1 by default. */
+  readonly minValueSpan?: number;
   readonly hidesValueAxis?: boolean;
 }
 
@@ -77,7 +79,12 @@ export function estimateLabelWidth(label: string): number {
   return label.length * CHARACTER_WIDTH;
 }
 
-function getValueDomain({ points, valueBand, axisValues = [] }: TimeChartData): ValueRange {
+function getValueDomain({
+  points,
+  valueBand,
+  axisValues = [],
+  minValueSpan = 1,
+}: TimeChartData): ValueRange {
   const values = [
     ...points.map(({ value }) => value),
     ...axisValues,
@@ -85,8 +92,7 @@ function getValueDomain({ points, valueBand, axisValues = [] }: TimeChartData): 
   ];
   const min = values.reduce((left, right) => Math.min(left, right), values[0] ?? 0);
   const max = values.reduce((left, right) => Math.max(left, right), min);
-  // A flat series still needs an axis.
-  const padding = Math.max(0, 1 - (max - min)) / 2;
+  const padding = Math.max(0, minValueSpan - (max - min)) / 2;
   return { min: min - padding, max: max + padding };
 }
 

@@ -1,20 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { splitIntoRuns } from '@/core/arrays';
 import { toLocalDate, type Instant } from '@/core/calendar';
 import { SectionHeading } from '@/design/Card';
 import { Column } from '@/design/layout';
 import { SCREEN_PADDING } from '@/design/Screen';
 import { SwipeableRow } from '@/design/SwipeableRow';
+import { SwipeArea } from '@/design/SwipeArea';
 import { spacing } from '@/design/tokens';
 import { useFormatter, useToday } from '@/diary/hooks';
 import { useActions } from '../shared/useActions';
 import type { EntryView } from './entryView';
-import { HistoryHeader } from './HistoryHeader';
 
-/** The list lays out every item that it is given, so it gets more only as the user scrolls. */
+/** More records are grouped into sections only as the user scrolls. */
 const INITIAL_RECORD_COUNT = 100;
 const SECTION_KEY_LENGTHS = { month: 'YYYY-MM'.length, day: 'YYYY-MM-DD'.length };
 
@@ -91,8 +90,8 @@ export function EntryList<Entry extends { id: string }>({
     const { content, editHref, deleteRequest } = describeEntry(record);
     return (
       <SwipeableRow
-        {...content}
-        itemKey={record.id}
+        content={content}
+        rowKey={record.id}
         isFirst={item.isFirst}
         isLast={item.isLast}
         onPress={() => router.navigate(editHref)}
@@ -102,27 +101,26 @@ export function EntryList<Entry extends { id: string }>({
   }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={({ type, record }) => `${type}/${record.id}`}
-      getItemType={({ type }) => type}
-      onEndReached={
-        recordCount < records.length ? () => setRecordCount(recordCount * 2) : undefined
-      }
-      onEndReachedThreshold={3}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_PADDING}
-      ListHeaderComponent={
-        <Column gap="md">
-          <HistoryHeader />
-          {children}
-        </Column>
-      }
-    />
+    <SwipeArea>
+      <FlatList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ type, record }) => `${type}/${record.id}`}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        onEndReached={
+          recordCount < records.length ? () => setRecordCount(recordCount * 2) : undefined
+        }
+        onEndReachedThreshold={3}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<Column gap="md">{children}</Column>}
+      />
+    </SwipeArea>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { ...SCREEN_PADDING, paddingTop: spacing.xs },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
-import { ChipGroup } from '@/design/Chips';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '@/design/Chips';
 import { ScreenHeader } from '@/design/ScreenHeader';
+import { spacing } from '@/design/tokens';
 import { useMainRoute } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { useHistoryTabs } from './historyTabs';
@@ -9,19 +11,34 @@ export function HistoryHeader() {
   const { tabs, selectedTab } = useHistoryTabs();
   const isOralOnly = useMainRoute() === 'oral';
   return (
-    <>
-      <ScreenHeader title={strings.shell.tabs.history} />
-      <ChipGroup
-        fill
-        role="tab"
-        label={strings.shell.tabs.history}
-        options={tabs}
-        getLabel={(tab) =>
-          tab === 'shots' && isOralOnly ? strings.history.dosesTab : strings.history.tabs[tab]
-        }
-        value={selectedTab}
-        onChange={(tab) => router.setParams({ tab })}
-      />
-    </>
+    <View>
+      <View style={styles.title}>
+        <ScreenHeader title={strings.shell.tabs.history} />
+      </View>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map((tab) => (
+          <Chip
+            key={tab}
+            fill
+            role="tab"
+            label={
+              tab === 'shots' && isOralOnly ? strings.history.dosesTab : strings.history.tabs[tab]
+            }
+            isSelected={tab === selectedTab}
+            onPress={() => router.setParams({ tab })}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  tabs: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

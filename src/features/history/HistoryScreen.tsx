@@ -5,6 +5,7 @@ import { NutritionHistory } from '../nutrition/NutritionHistory';
 import { ShotsHistory } from '../shots/ShotsHistory';
 import { SideEffectsHistory } from '../sideEffects/SideEffectsHistory';
 import { WeightHistory } from '../weight/WeightHistory';
+import { HistoryHeader } from './HistoryHeader';
 import { useHistoryTabs, type HistoryTab } from './historyTabs';
 
 const TAB_COMPONENTS: Record<HistoryTab, ComponentType> = {
@@ -19,6 +20,7 @@ export function HistoryScreen() {
   const TabContent = TAB_COMPONENTS[useHistoryTabs().selectedTab];
   return (
     <ScreenFrame>
+      <HistoryHeader />
       <TabContent />
     </ScreenFrame>
   );

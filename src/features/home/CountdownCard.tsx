@@ -22,6 +22,7 @@ import { useActions } from '../shared/useActions';
 import { CountdownRing } from './CountdownRing';
 
 const { terms } = strings;
+const MAX_INLINE_NAME_LENGTH = 16;
 
 export function CountdownCard({ medication, status }: MedicationStatus) {
   const formatter = useFormatter();
@@ -29,19 +30,24 @@ export function CountdownCard({ medication, status }: MedicationStatus) {
   const isReadOnly = useReadOnlyReason(medication) !== null;
   const canChooseSite = useCanUseFeature('injectionSites') && medication.route === 'injection';
   const lastShot = findLastTakenShot(getMedicationShots(useDiaryField('shots'), medication.id));
+  const fitsBesideRing = medication.name.length <= MAX_INLINE_NAME_LENGTH;
+  const heading = (
+    <Row wrap gap="xs">
+      <Text variant="heading" role="heading">
+        {medication.name}{' '}
+      </Text>
+      <MedicationBadges medication={medication} />
+    </Row>
+  );
 
   return (
     <Card role="group" aria-label={medication.name}>
+      {!fitsBesideRing && heading}
       <Row wrap gap="lg">
         <CountdownRing medication={medication} status={status} />
         <Cell minWidth={124}>
           <Column gap="xs">
-            <Row wrap gap="xs">
-              <Text variant="heading" role="heading">
-                {medication.name}{' '}
-              </Text>
-              <MedicationBadges medication={medication} />
-            </Row>
+            {fitsBesideRing && heading}
             {status.phase === 'due' ? (
               <LabeledValue label={terms.dueToday}>
                 {strings.snapshot.since(formatter.formatTime(status.dueAt))}

@@ -1,24 +1,21 @@
-import { useWindowDimensions } from 'react-native';
-import { countDaysBetween, MINUTE_MS, toLocalDate, type Instant } from '@/core/calendar';
+import { MINUTE_MS, type Instant } from '@/core/calendar';
 import {
   getIntervalProgress,
   type DoseStatus,
   type MedicationStatus,
 } from '@/core/schedule/status';
 import { getRingColors, Ring } from '@/design/Ring';
-import { useTheme } from '@/design/theme';
+import { useFontScale, useTheme } from '@/design/theme';
 import { useNow } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 
 function getRingText(
-  { phase, doseDate, dueAt }: DoseStatus,
+  { phase, dueAt }: DoseStatus,
   now: Instant,
 ): { value: string; caption: string } {
   if (phase === 'due') return { value: strings.snapshot.due, caption: strings.snapshot.todayUnit };
-  if (phase === 'notLogged') {
-    const dayCount = countDaysBetween(doseDate, toLocalDate(now));
-    return { value: String(dayCount), caption: strings.snapshot.dayAgoUnit(dayCount) };
-  }
+  if (phase === 'notLogged')
+    return { value: strings.common.noValue, caption: strings.terms.notLogged };
   return {
     value: strings.home.timeLeft(Math.ceil((dueAt - now) / MINUTE_MS)),
     caption: strings.home.toGo,
@@ -28,7 +25,7 @@ function getRingText(
 export function CountdownRing({ medication, status }: MedicationStatus) {
   const now = useNow();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Ring
       {...getRingText(status, now)}

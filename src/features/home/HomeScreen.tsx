@@ -24,7 +24,8 @@ export function HomeScreen() {
   const countdowns = getActiveStatuses({ medications, shots }, now);
 
   const dueToday = countdowns.filter(
-    ({ status }) => status.phase === 'shotDay' || status.phase === 'due',
+    ({ medication, status }) =>
+      medication.intervalDays > 1 && (status.phase === 'shotDay' || status.phase === 'due'),
   );
   const route = dueToday.some(({ medication }) => medication.route === 'injection')
     ? 'injection'

@@ -1,5 +1,4 @@
 import { Fragment, useState } from 'react';
-import { getLaterDate } from '@/core/calendar';
 import type { Medication } from '@/core/model';
 import { getMonthRange, getPeriodRange, sliceByDateRange, type DateRange } from '@/core/periods';
 import { getHistoryInstant, getMedicationShots, sortForHistory } from '@/core/shots';
@@ -7,10 +6,9 @@ import { Card, Divider } from '@/design/Card';
 import { Chip, ChipGroup } from '@/design/Chips';
 import { IconCaption } from '@/design/Figure';
 import { CalendarIcon, ChevronDownIcon } from '@/design/icons';
-import { Cell, Row } from '@/design/layout';
 import { useDiaryField, useFormatter, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
-import { DateField } from '../shared/dateFields';
+import { DateRangeFields } from '../shared/DateRangeFields';
 import { DoseTotals } from './DoseTotals';
 
 const text = strings.totals;
@@ -59,28 +57,7 @@ export function TotalsCard({ medications }: { medications: readonly Medication[]
           {formatter.formatDateRange(calendarRange, today)}
         </IconCaption>
       )}
-      {period === 'custom' && (
-        <Row wrap>
-          <Cell minWidth={130}>
-            <DateField
-              label={text.from}
-              lastDate={today}
-              value={customRange.from}
-              onChange={(from) => setCustomRange({ from, to: getLaterDate(from, customRange.to) })}
-            />
-          </Cell>
-          <Cell minWidth={130}>
-            <DateField
-              label={text.to}
-              lastDate={today}
-              value={customRange.to}
-              onChange={(to) =>
-                setCustomRange({ from: to < customRange.from ? to : customRange.from, to })
-              }
-            />
-          </Cell>
-        </Row>
-      )}
+      {period === 'custom' && <DateRangeFields value={customRange} onChange={setCustomRange} />}
       {medications.map((medication, index) => (
         <Fragment key={medication.id}>
           {(index > 0 || isChoosing) && <Divider />}

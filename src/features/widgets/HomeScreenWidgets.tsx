@@ -8,7 +8,12 @@ import { getRingColors, Ring } from '@/design/Ring';
 import { Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/design/tokens';
-import { describeCountdown, describeDisplay, type WidgetProps } from './widgetContent';
+import {
+  describeCountdown,
+  describeDisplay,
+  describeRing,
+  type WidgetProps,
+} from './widgetContent';
 
 interface WidgetLinkProps extends Pick<WidgetProps, 'onOpenUrl'> {
   readonly url: string;
@@ -58,13 +63,7 @@ export function WidgetCountdown({
   const { tone, title, headline, url } = describeCountdown(countdown, props);
   return (
     <Row wrap gap="lg">
-      <Ring
-        size={ringSize}
-        progress={entry.progress}
-        value={entry.ringValue}
-        caption={entry.ringUnit}
-        colors={getRingColors(colors, tone)}
-      />
+      <Ring size={ringSize} {...describeRing(entry)} colors={getRingColors(colors, tone)} />
       <Cell minWidth={116}>
         <Text variant="heading" numberOfLines={1}>
           {title}

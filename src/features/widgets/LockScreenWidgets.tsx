@@ -5,7 +5,7 @@ import { Ring } from '@/design/Ring';
 import { Text } from '@/design/Text';
 import { createThemedStyles, useTheme } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
-import { describeDisplay, type WidgetProps } from './widgetContent';
+import { describeDisplay, describeRing, type WidgetProps } from './widgetContent';
 
 /** The iPhone's inline, circular and rectangular widgets. */
 export function LockScreenWidgets(props: WidgetProps) {
@@ -24,13 +24,7 @@ export function LockScreenWidgets(props: WidgetProps) {
       </Row>
       <Row wrap gap="md">
         {entry ? (
-          <Ring
-            size={58}
-            progress={entry.progress}
-            value={entry.ringValue}
-            caption={entry.ringUnit}
-            colors={ringColors}
-          />
+          <Ring size={58} {...describeRing(entry)} colors={ringColors} />
         ) : (
           <Icon icon={icon} color="onHeader" size={32} />
         )}

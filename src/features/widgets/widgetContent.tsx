@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Instant } from '@/core/calendar';
 import { HOME_URL } from '@/core/links';
-import type { Countdown, SnapshotDisplay } from '@/core/snapshot';
+import type { Countdown, SnapshotDisplay, SnapshotEntry } from '@/core/snapshot';
 import type { Tone } from '@/design/Icon';
 import { ClockIcon, DropletIcon, LockIcon, type IconComponent } from '@/design/icons';
 import { useRuntime } from '@/diary/hooks';
@@ -43,6 +43,13 @@ export function LiveTimer({ until }: { until: Instant }) {
     String(part).padStart(2, '0'),
   );
   return [Math.floor(secondCount / 3600), ...minutesAndSeconds].join(':');
+}
+
+/** "2 days ago" alone in the ring would read as the time of the last shot. */
+export function describeRing({ phase, progress, title, ringValue, ringUnit }: SnapshotEntry) {
+  return phase === 'notLogged'
+    ? { progress, value: strings.common.noValue, caption: title }
+    : { progress, value: ringValue, caption: ringUnit };
 }
 
 export function describeCountdown(

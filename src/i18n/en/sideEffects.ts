@@ -28,7 +28,7 @@ export const sideEffects = {
   daysAfter: (route: Route) => `Days after a ${terms.shotNoun[route]}`,
   dayLabels,
   frequency: (count: number, averageSeverity: string) =>
-    `${formatCount(count, 'time')} · average ${averageSeverity}`,
+    `${formatCount(count, 'time')} · average\u00a0${averageSeverity}`,
   spokenDays: (route: Route, countsByDay: readonly number[]) =>
     countsByDay
       .flatMap((count, index) =>
