@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@/core/calendar';
 import type { Clock } from '@/services/clock';
 
 const RELOAD_TIMEOUT_MS = 5000;
+const IDLE_TIMEOUT_MS = 250;
 
 function onMinute(listener: () => void): () => void {
   let timeout: ReturnType<typeof setTimeout>;
@@ -16,6 +17,12 @@ function onMinute(listener: () => void): () => void {
   }
   scheduleTick();
   return () => clearTimeout(timeout);
+}
+
+function waitForIdle(): Promise<void> {
+  return new Promise((resolve) =>
+    requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS }),
+  );
 }
 
 export function createClock(): Clock {
@@ -31,5 +38,5 @@ export function createClock(): Clock {
     throw new Error(`the app did not reload for the change from ${launchTimeZone} to ${timeZone}`);
   }
 
-  return { getNow: () => Date.now(), onMinute, syncTimeZone };
+  return { getNow: () => Date.now(), onMinute, waitForIdle, syncTimeZone };
 }

@@ -13,6 +13,13 @@ export function createClockStandIn(phone: PhoneStore, getSystemTime: () => Insta
   return {
     getNow,
     setNow: (instant) => phone.setState({ clockOffsetMs: instant - getSystemTime() }),
+    // Jest and Safari have no idle callbacks.
+    waitForIdle: () =>
+      new Promise((resolve) =>
+        'requestIdleCallback' in globalThis
+          ? requestIdleCallback(() => resolve(), { timeout: 250 })
+          : resolve(),
+      ),
     syncTimeZone: () => Promise.resolve(),
     onMinute(listener) {
       let lastMinute = getMinute();

@@ -51,7 +51,7 @@ export function createDiaryRuntime(services: Services): DiaryRuntime {
 
   const executeCommand: ExecuteCommand = async (command) => {
     const result = await queue.executeCommand(command);
-    if (affectsOutputs(result.change)) void syncOutputs();
+    if (affectsOutputs(result.change)) void clock.waitForIdle().then(syncOutputs);
     return result;
   };
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { listEntryInstants } from '@/core/backup/entryInstants';
 import { getNoon, toLocalDate } from '@/core/calendar';
+import { buildCollections, getRecords } from '@/core/collections';
 import { getRecentRange } from '@/core/periods';
 import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
@@ -28,8 +29,9 @@ export function ReportCard({ exporter }: { exporter: Exporter }) {
   const formatter = useFormatter();
   const today = useToday();
   const runWithPlus = usePlusAction('pdfExport');
+  const oldestEntries = buildCollections((name) => getRecords(diary, name).slice(0, 1));
   const firstDate = toLocalDate(
-    listEntryInstants(diary).reduce((left, right) => Math.min(left, right), getNoon(today)),
+    listEntryInstants(oldestEntries).reduce((left, right) => Math.min(left, right), getNoon(today)),
   );
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('quarter');
   const [customRange, setCustomRange] = useState(() =>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { splitIntoRuns } from '@/core/arrays';
-import { toLocalDate, type Instant } from '@/core/calendar';
+import { toLocalDate, type Instant, type LocalDate } from '@/core/calendar';
 import { SectionHeading } from '@/design/Card';
 import { Column } from '@/design/layout';
 import { SCREEN_PADDING } from '@/design/Screen';
@@ -65,46 +65,28 @@ export function EntryList<Entry extends { id: string }>({
   summarizeSection,
   children,
 }: EntryListProps<Entry>) {
-  const formatter = useFormatter();
-  const today = useToday();
-  const { confirmAndDelete } = useActions();
   const [recordCount, setRecordCount] = useState(INITIAL_RECORD_COUNT);
   const getDate = (record: Entry) => toLocalDate(getInstant(record));
   const items = buildItems(records.slice(-recordCount), (record) =>
     getDate(record).slice(0, SECTION_KEY_LENGTHS[sectionBy]),
   );
 
-  function renderItem({ item }: { item: ListItem<Entry> }) {
-    const { record } = item;
-    if (item.type === 'heading') {
-      const title =
-        sectionBy === 'day'
-          ? formatter.formatRelativeDay(getDate(record), today)
-          : formatter.formatLocalDate(getDate(record), 'month');
-      return (
-        <View style={styles.heading}>
-          <SectionHeading title={title} summary={summarizeSection?.(record)} />
-        </View>
-      );
-    }
-    const { content, editHref, deleteRequest } = describeEntry(record);
-    return (
-      <SwipeableRow
-        content={content}
-        rowKey={record.id}
-        isFirst={item.isFirst}
-        isLast={item.isLast}
-        onPress={() => router.navigate(editHref)}
-        onDelete={() => confirmAndDelete(deleteRequest)}
-      />
-    );
-  }
-
   return (
     <SwipeArea>
       <FlatList
         data={items}
-        renderItem={renderItem}
+        renderItem={({ item }) =>
+          item.type === 'heading' ? (
+            <EntryHeading
+              record={item.record}
+              date={getDate(item.record)}
+              sectionBy={sectionBy}
+              summarizeSection={summarizeSection}
+            />
+          ) : (
+            <EntryRow {...item} describeEntry={describeEntry} />
+          )
+        }
         keyExtractor={({ type, record }) => `${type}/${record.id}`}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
@@ -117,6 +99,53 @@ export function EntryList<Entry extends { id: string }>({
         ListHeaderComponent={<Column gap="md">{children}</Column>}
       />
     </SwipeArea>
+  );
+}
+
+type EntryHeadingProps<Entry> = Pick<EntryListProps<Entry>, 'sectionBy' | 'summarizeSection'> & {
+  record: Entry;
+  date: LocalDate;
+};
+
+function EntryHeading<Entry>({
+  record,
+  date,
+  sectionBy,
+  summarizeSection,
+}: EntryHeadingProps<Entry>) {
+  const formatter = useFormatter();
+  const today = useToday();
+  const title =
+    sectionBy === 'day'
+      ? formatter.formatRelativeDay(date, today)
+      : formatter.formatLocalDate(date, 'month');
+  return (
+    <View style={styles.heading}>
+      <SectionHeading title={title} summary={summarizeSection?.(record)} />
+    </View>
+  );
+}
+
+type EntryRowProps<Entry> = Pick<EntryListProps<Entry>, 'describeEntry'> &
+  Extract<ListItem<Entry>, { type: 'entry' }>;
+
+function EntryRow<Entry extends { id: string }>({
+  record,
+  isFirst,
+  isLast,
+  describeEntry,
+}: EntryRowProps<Entry>) {
+  const { confirmAndDelete } = useActions();
+  const { content, editHref, deleteRequest } = describeEntry(record);
+  return (
+    <SwipeableRow
+      rowKey={record.id}
+      content={content}
+      isFirst={isFirst}
+      isLast={isLast}
+      onPress={() => router.navigate(editHref)}
+      onDelete={() => confirmAndDelete(deleteRequest)}
+    />
   );
 }
 
