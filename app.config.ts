@@ -70,7 +70,7 @@ const android: ExpoConfig['android'] = {
 };
 
 const plugins: ExpoConfig['plugins'] = [
-  'expo-router',
+  ['expo-router', { sitemap: false }],
   'expo-localization',
   'expo-background-task',
   ['expo-dev-client', { addGeneratedScheme: false }],

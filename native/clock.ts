@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { clearInitialURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { MINUTE_MS } from '@/core/calendar';
 import type { Clock } from '@/services/clock';
@@ -32,6 +33,8 @@ export function createClock(): Clock {
   async function syncTimeZone(): Promise<void> {
     const [{ timeZone }] = getCalendars();
     if (timeZone === launchTimeZone) return;
+    // Otherwise the router opens the last widget link again after the reload.
+    clearInitialURL();
     await reloadAppAsync('The time zone changed');
     // The reload ends this runtime first. If it does not, queued commands must not wait forever.
     await new Promise((resolve) => setTimeout(resolve, RELOAD_TIMEOUT_MS));

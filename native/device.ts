@@ -14,7 +14,9 @@ export function getLocale(): LocaleInfo {
     regionCode,
     timeZone,
     decimalSeparator: decimalSeparator === ',' ? ',' : '.',
-    uses24HourClock: uses24hourClock,
+    uses24HourClock:
+      uses24hourClock ??
+      !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12,
     // expo-localization numbers the weekdays from 1, and `Weekday` from 0.
     firstWeekday: ((firstWeekday ?? CalendarWeekday.MONDAY) - CalendarWeekday.SUNDAY) as Weekday,
     unitSystem: usesUsUnits ? 'imperial' : 'metric',

@@ -3,6 +3,7 @@ import { getCalendars } from 'expo-localization';
 import { createClock } from '../clock';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
 const setSystemTimeZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);

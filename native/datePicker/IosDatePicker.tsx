@@ -7,6 +7,9 @@ import { useTheme } from '@/design/theme';
 import { strings } from '@/i18n/strings';
 import type { DatePickerProps } from '@/services/datePicker';
 
+/** Android's own lower bound. iOS has none, and a backup does not accept every year. */
+const MINIMUM_DATE = new Date(1900, 0, 1);
+
 export function IosDatePicker({
   title,
   mode,
@@ -32,6 +35,7 @@ export function IosDatePicker({
         mode={mode}
         display="spinner"
         value={new Date(selected)}
+        minimumDate={MINIMUM_DATE}
         maximumDate={maximum === undefined ? undefined : new Date(maximum)}
         onValueChange={(_event, date) => setSelected(date.getTime())}
         textColor={colors.text}

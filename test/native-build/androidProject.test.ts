@@ -124,3 +124,10 @@ describe.each(Object.values(ANDROID_WIDGETS))('the widget $name', ({ name }) => 
     expect(hasFile(MAIN, `res/drawable/${resourceName}_preview.png`)).toBe(true);
   });
 });
+
+test('Notifee is patched to restart React Native after its host was destroyed', () => {
+  const source = readPrebuildFile(
+    'node_modules/@notifee/react-native/android/src/main/java/io/invertase/notifee/HeadlessTask.java',
+  );
+  expect(source).toContain('mIsReactContextInitialized.getAndSet(false)');
+});

@@ -18,8 +18,8 @@ const TEXT_STYLES = {
   headline: { fontSize: 26, fontFamily: fontFamilies.bold, color: 'text' },
   title: { fontSize: 17, fontFamily: fontFamilies.bold, color: 'text' },
   label: { fontSize: 13.5, fontFamily: fontFamilies.semibold, color: 'text' },
-  caption: { fontSize: 12, fontFamily: fontFamilies.medium, color: 'quietText' },
-  footnote: { fontSize: 10.5, fontFamily: fontFamilies.medium, color: 'quietText' },
+  caption: { fontSize: 12, fontFamily: fontFamilies.medium, color: 'secondaryText' },
+  footnote: { fontSize: 10.5, fontFamily: fontFamilies.medium, color: 'secondaryText' },
 } as const;
 
 /** An upper bound on Manrope's mean character width in dates and headlines. */
