@@ -66,5 +66,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: 64,
     alignItems: 'flex-end',
   },
-  grip: { flex: 1, width: 4, borderRadius: 2, backgroundColor: colors.quietText, opacity: 0.35 },
+  grip: {
+    flex: 1,
+    width: 4,
+    borderRadius: 2,
+    backgroundColor: colors.secondaryText,
+    opacity: 0.35,
+  },
 }));

@@ -131,3 +131,14 @@ test.describe('with one shot in History', () => {
     await expect(app.getText('Mon 11 Jan, 08:00')).toBeVisible();
   });
 });
+
+test('a form left open for days saves the time of the tap', async ({ app }) => {
+  await app.getButton('Log Shot').click();
+  await app.getHeading('Log Shot').waitFor();
+  await app.setClock('2027-01-18T08:05');
+  await expect(app.getRow('Counts for Mon 18 Jan')).toBeVisible();
+  await app.saveForm();
+  expect((await app.readDiary()).shots).toMatchObject([
+    { takenOn: '2027-01-18', countsFor: '2027-01-18' },
+  ]);
+});

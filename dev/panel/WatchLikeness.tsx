@@ -69,10 +69,10 @@ function WatchContent({ snapshot, display }: WatchLikenessProps) {
             />
             <Cell>
               <WatchText variant="label">{medication.name}</WatchText>
-              <WatchText variant="caption" color="quietText">
+              <WatchText variant="caption" color="secondaryText">
                 {entry.detail}
               </WatchText>
-              <WatchText variant="caption" color="quietText">
+              <WatchText variant="caption" color="secondaryText">
                 {medication.lastLine}
               </WatchText>
             </Cell>

@@ -65,6 +65,12 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return differenceInCalendarDays(getNoon(to), getNoon(from));
 }
 
+/** `date` or the day after it, whichever has 24 hours, so that every time of day exists on it. */
+export function findDateWithoutClockChange(date: LocalDate): LocalDate {
+  const nextDate = addCalendarDays(date, 1);
+  return getStartOfDay(nextDate) - getStartOfDay(date) === 24 * HOUR_MS ? date : nextDate;
+}
+
 export function getWeekday(date: LocalDate): Weekday {
   return new Date(getNoon(date)).getDay() as Weekday;
 }

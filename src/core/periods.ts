@@ -65,6 +65,9 @@ export function sliceByDateRange<Entry>(
   );
 }
 
+export const RECENT_SPANS = ['month', 'quarter', 'year', 'all'] as const;
+export const MONTH_COUNT_BY_SPAN = { month: 1, quarter: 3, year: 12, all: null };
+
 /** The last `monthCount` months up to `today`, or all time if null, cut to start at `firstDate`. */
 export function getRecentRange(
   monthCount: number | null,

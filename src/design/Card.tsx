@@ -34,16 +34,16 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-/** The quiet heading above a card, with an optional figure at its right. */
+/** The heading above a card, with an optional figure at its right. */
 export function SectionHeading({ title, summary }: { title: string; summary?: string }) {
   const styles = useStyles();
   return (
     <View style={styles.sectionHeading}>
-      <Text variant="smallLabel" color="quietText" role="heading">
+      <Text variant="smallLabel" color="secondaryText" role="heading">
         {title}
       </Text>
       {summary !== undefined && (
-        <Text variant="smallLabel" color="quietText">
+        <Text variant="smallLabel" color="secondaryText">
           {summary}
         </Text>
       )}
@@ -51,7 +51,7 @@ export function SectionHeading({ title, summary }: { title: string; summary?: st
   );
 }
 
-/** A quiet explanation below a card. */
+/** Secondary text below a card. */
 export function Footnote({ children }: { children: string }) {
   return (
     <Text variant="caption" style={useStyles().footnote}>

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { MIN_TARGET_SIZE, spacing } from './tokens';
+
+/** iOS maps the "tab" role to no trait, so VoiceOver would not announce a control. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface ChipProps {
   readonly label: string;
@@ -28,7 +31,7 @@ export function Chip({
   const foreground = isSelected ? 'onAccent' : 'text';
   return (
     <Pressable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={() => onPress()}

@@ -1,4 +1,4 @@
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { strings } from '@/i18n/strings';
 import { Button, type ButtonVariant } from './Button';
@@ -42,31 +42,38 @@ export function useDialog(): ShowDialog {
 }
 
 /** Wraps each screen, because iOS presents a modal only from the topmost screen. */
-export function DialogProvider({ children }: { children: ReactNode }) {
+export function DialogProvider({
+  isFocused = true,
+  children,
+}: {
+  isFocused?: boolean;
+  children: ReactNode;
+}) {
   const [dialog, setDialog] = useState<ReactNode>(null);
-  const isOpen = useRef(false);
+  const cancelOpenDialog = useRef<(() => void) | null>(null);
   const dialogCount = useRef(0);
 
-  const showDialog: ShowDialog = (request) => {
+  // iOS dismisses the dialog without an event when a link opens another screen.
+  useEffect(() => {
+    if (!isFocused) cancelOpenDialog.current?.();
+  }, [isFocused]);
+
+  function showDialog<Value>(request: DialogRequest<Value>): Promise<Value | undefined> {
     // A double tap must not replace the dialog that its first tap opened.
-    if (isOpen.current) return Promise.resolve(undefined);
-    isOpen.current = true;
+    if (cancelOpenDialog.current) return Promise.resolve(undefined);
     dialogCount.current += 1;
     Keyboard.dismiss();
+
     return new Promise((resolve) => {
-      setDialog(
-        <Dialog
-          key={dialogCount.current}
-          request={request}
-          onClosed={(value) => {
-            isOpen.current = false;
-            setDialog(null);
-            resolve(value);
-          }}
-        />,
-      );
+      function closeDialog(value?: Value) {
+        cancelOpenDialog.current = null;
+        setDialog(null);
+        resolve(value);
+      }
+      cancelOpenDialog.current = closeDialog;
+      setDialog(<Dialog key={dialogCount.current} request={request} onClosed={closeDialog} />);
     });
-  };
+  }
 
   return (
     <DialogContext value={showDialog}>
@@ -91,7 +98,7 @@ function Dialog<Value>({ request, onClosed }: DialogProps<Value>) {
       onRequestClose={() => answerWith()}
       onHidden={() => onClosed(answer?.value)}
     >
-      {request.message !== undefined && <Text color="quietText">{request.message}</Text>}
+      {request.message !== undefined && <Text color="secondaryText">{request.message}</Text>}
       {request.choices && (
         <View>
           {request.choices.map(({ value, label, detail, icon, isSelected }, index) => (

@@ -21,13 +21,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   return (
     <Card>
       <Column gap="xs" style={styles.content}>
-        <View style={styles.emblem}>
+        <View style={styles.iconTile}>
           <Icon icon={icon} size={30} />
         </View>
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>
-        <Text color="quietText" align="center">
+        <Text color="secondaryText" align="center">
           {message}
         </Text>
       </Column>
@@ -38,7 +38,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { alignItems: 'center', padding: spacing.sm },
-  emblem: {
+  iconTile: {
     width: 68,
     height: 68,
     marginVertical: spacing.sm,

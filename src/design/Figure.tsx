@@ -28,7 +28,7 @@ export function LabeledValue({ label, children }: { label: string; children: Rea
 export function IconCaption({ icon, children }: { icon: IconComponent; children: ReactNode }) {
   return (
     <Row>
-      <Icon icon={icon} color="quietText" size={16} />
+      <Icon icon={icon} color="secondaryText" size={16} />
       <Text variant="caption">{children}</Text>
     </Row>
   );

@@ -58,7 +58,7 @@ export function ListRow({
         </Cell>
         {trailing}
       </View>
-      {onPress && trailing === undefined && <Icon icon={ChevronRightIcon} color="quietText" />}
+      {onPress && trailing === undefined && <Icon icon={ChevronRightIcon} color="secondaryText" />}
     </>
   );
 
@@ -120,6 +120,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.line,
   },
   trackOn: { padding: 3, alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 16, height: 16, borderRadius: radii.pill, backgroundColor: colors.quietText },
+  thumb: { width: 16, height: 16, borderRadius: radii.pill, backgroundColor: colors.secondaryText },
   thumbOn: { width: 22, height: 22, backgroundColor: colors.onAccent },
 }));

@@ -15,7 +15,7 @@ export function getRingColors(colors: Colors, tone: Tone): RingColors {
     track: colors[`${tone}Tint`],
     arc: colors[tone],
     value: colors.text,
-    caption: colors.quietText,
+    caption: colors.secondaryText,
   };
 }
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createThemedStyles, useTheme } from './theme';
 import { spacing } from './tokens';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export const SCREEN_PADDING = {
   paddingHorizontal: spacing.lg,
@@ -35,19 +36,21 @@ export function ScreenFrame({
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Above the title. */
-  readonly emblem?: ReactNode;
+  readonly logo?: ReactNode;
   /** Stays in view, above the keyboard. */
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
-export function Screen({ emblem, footer, children, ...headerProps }: ScreenProps) {
+export function Screen({ logo, footer, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const scrollProps = useScrollToFocusedInput();
   const reachesBottomEdge = headerProps.exit !== undefined && !footer;
   return (
     <ScreenFrame hasGradient={headerProps.hasGradient}>
       <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: 'on-drag' } as const)}
         contentContainerStyle={[
@@ -57,7 +60,7 @@ export function Screen({ emblem, footer, children, ...headerProps }: ScreenProps
       >
         <View style={[styles.header, headerProps.hasGradient && styles.headerColor]}>
           {headerProps.hasGradient && <HeaderGradient />}
-          {emblem}
+          {logo}
           <ScreenHeader {...headerProps} />
         </View>
         {children}

@@ -24,7 +24,7 @@ export function closeScreen(): void {
 }
 
 export function ScreenHeader({ title, overline, subtitle, exit, hasGradient }: ScreenHeaderProps) {
-  const secondaryColor = hasGradient ? 'onHeader' : 'quietText';
+  const secondaryColor = hasGradient ? 'onHeader' : 'secondaryText';
   return (
     <Column gap="xs" style={styles.header}>
       <Row gap="md" style={styles.titleRow}>

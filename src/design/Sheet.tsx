@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,7 +35,8 @@ export function Sheet({ title, isVisible, onRequestClose, onHidden, children }: 
         />
       }
       onBackButtonPress={onRequestClose}
-      onModalHide={onHidden}
+      // On iOS `onModalHide` precedes the native dismissal, and Android has no `onDismiss`.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}

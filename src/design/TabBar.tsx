@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TAB_ROLE } from './Chips';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { SPRING_TRANSITION } from './SpringPressable';
@@ -69,10 +70,10 @@ function TabButton({
   onPress: () => void;
 }) {
   const styles = useStyles();
-  const color = isSelected ? 'accent' : 'quietText';
+  const color = isSelected ? 'accent' : 'secondaryText';
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       // Five labels cannot grow, so iOS shows the label enlarged on a long press, as its own tab bar does.
       accessibilityShowsLargeContentViewer

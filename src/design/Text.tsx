@@ -9,7 +9,7 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps) {
-  const colorStyle = useColorStyles()[color ?? (variant === 'caption' ? 'quietText' : 'text')];
+  const colorStyle = useColorStyles()[color ?? (variant === 'caption' ? 'secondaryText' : 'text')];
   return (
     <NativeText
       {...props}

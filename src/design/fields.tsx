@@ -83,7 +83,7 @@ export function TextField({
       <View
         style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
-        {icon && <Icon icon={icon} color="quietText" />}
+        {icon && <Icon icon={icon} color="secondaryText" />}
         <TextInput
           {...inputProps}
           ref={inputRef}
@@ -93,7 +93,7 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          placeholderTextColor={colors.quietText}
+          placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           style={[
             styles.input,

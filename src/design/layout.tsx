@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  // No `flexShrink`: Yoga ignores the basis of a row's only flexible child if it can also shrink.
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

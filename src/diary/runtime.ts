@@ -68,7 +68,10 @@ export function createDiaryRuntime(services: Services): DiaryRuntime {
   };
 
   async function syncLocale(): Promise<void> {
+    if (store.getState().editedFormCount > 0) return;
     await runTask('timeZone', queue.syncTimeZone);
+    // `Intl` must not move to a zone that `Date` has not moved to.
+    if (store.getState().failedTasks.includes('timeZone')) return;
     const locale = device.getLocale();
     if (!dequal(locale, store.getState().formatter.locale))
       store.setState({ formatter: createFormatter(locale) });

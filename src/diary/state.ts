@@ -28,6 +28,8 @@ export interface DiaryState {
   /** Null until first read. */
   readonly reminderPermission: ReminderPermission | null;
   readonly isHealthAccessDenied: boolean;
+  /** Forms with unsaved edits, which a reload would discard. */
+  readonly editedFormCount: number;
   /** Tasks whose latest run failed. */
   readonly failedTasks: readonly BackgroundTask[];
 }
@@ -42,6 +44,7 @@ export function createDiaryStore({ clock, device }: Services): DiaryStore {
     formatter: createFormatter(device.getLocale()),
     reminderPermission: null,
     isHealthAccessDenied: false,
+    editedFormCount: 0,
     failedTasks: [],
   }));
 }

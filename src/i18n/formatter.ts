@@ -2,7 +2,6 @@ import {
   addCalendarDays,
   countDaysBetween,
   getNoon,
-  toInstant,
   toLocalDate,
   type Instant,
   type LocalDate,
@@ -18,8 +17,7 @@ import { calculateBmi, formatWeightAmount, type WeightUnit } from '@/core/weight
 import type { LocaleInfo } from '@/services/device';
 import { strings } from './strings';
 
-/** Has no clock change in any zone, so every time of day exists on it. */
-export const REFERENCE_SUNDAY = '2023-01-01';
+const REFERENCE_SUNDAY = '2023-01-01';
 
 const DATE_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -31,8 +29,13 @@ const DATE_STYLES = {
   shortMonth: { month: 'short', year: 'numeric' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
-  time: { timeStyle: 'short' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Not `timeStyle`, with which Hermes on iOS ignores `hourCycle`. */
+const TIME_STYLES = {
+  h12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  h23: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+} as const;
 
 type DateStyle = keyof typeof DATE_STYLES;
 
@@ -44,13 +47,13 @@ export type Formatter = ReturnType<typeof createFormatter>;
 /** An `Intl` format captures the time zone, so a new `locale` needs a new formatter. */
 export function createFormatter(locale: LocaleInfo) {
   const { languageTag, decimalSeparator, uses24HourClock } = locale;
-  const hourCycle = uses24HourClock === null ? undefined : uses24HourClock ? 'h23' : 'h12';
+  const timeStyle = uses24HourClock ? TIME_STYLES.h23 : TIME_STYLES.h12;
+  const localTimeFormat = new Intl.DateTimeFormat(languageTag, timeStyle);
+  const utcTimeFormat = new Intl.DateTimeFormat(languageTag, { ...timeStyle, timeZone: 'UTC' });
   const formats = new Map<DateStyle, Intl.DateTimeFormat>();
 
   function formatInstant(instant: Instant, style: DateStyle): string {
-    const format =
-      formats.get(style) ??
-      new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], hourCycle });
+    const format = formats.get(style) ?? new Intl.DateTimeFormat(languageTag, DATE_STYLES[style]);
     formats.set(style, format);
     return format.format(instant);
   }
@@ -68,8 +71,9 @@ export function createFormatter(locale: LocaleInfo) {
   /** "11 Jan". */
   const formatDate = (date: LocalDate, today: LocalDate) =>
     formatLocalDate(date, getDateStyle(date, today));
-  const formatTime = (instant: Instant) => formatInstant(instant, 'time');
-  const formatTimeOfDay = (time: TimeOfDay) => formatTime(toInstant(REFERENCE_SUNDAY, time));
+  const formatTime = (instant: Instant) => localTimeFormat.format(instant);
+  const formatTimeOfDay = (time: TimeOfDay) =>
+    utcTimeFormat.format(Date.parse(`${REFERENCE_SUNDAY}T${time}:00Z`));
   const formatWeekday = (weekday: Weekday, style: 'weekday' | 'shortWeekday') =>
     formatLocalDate(addCalendarDays(REFERENCE_SUNDAY, weekday), style);
 

@@ -6,8 +6,7 @@ export interface LocaleInfo {
   readonly regionCode: string | null;
   readonly timeZone: string | null;
   readonly decimalSeparator: '.' | ',';
-  /** Null leaves the choice to `languageTag`. */
-  readonly uses24HourClock: boolean | null;
+  readonly uses24HourClock: boolean;
   readonly firstWeekday: Weekday;
   readonly unitSystem: UnitSystem;
 }

@@ -7,7 +7,7 @@ export function CollectionRow({ name, detail }: { name: CollectionName; detail: 
   return (
     <Row spread wrap gap="xs" accessible>
       <Text variant="label">{strings.backup.collections[name]} </Text>
-      <Text color="quietText">{detail}</Text>
+      <Text color="secondaryText">{detail}</Text>
     </Row>
   );
 }

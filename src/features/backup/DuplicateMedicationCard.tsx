@@ -38,7 +38,7 @@ export function DuplicateMedicationCard({ medications, onKeepAll }: DuplicateMed
 
   return (
     <Card title={text.duplicateTitle(medications[0]?.name ?? '')}>
-      <Text color="quietText">{text.duplicateMessage}</Text>
+      <Text color="secondaryText">{text.duplicateMessage}</Text>
       {medications.map((medication) => (
         <Fragment key={medication.id}>
           <ListRow

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { listEntryInstants } from '@/core/backup/entryInstants';
 import { getNoon, toLocalDate } from '@/core/calendar';
 import { buildCollections, getRecords } from '@/core/collections';
-import { getRecentRange } from '@/core/periods';
+import { getRecentRange, MONTH_COUNT_BY_SPAN, RECENT_SPANS } from '@/core/periods';
 import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
 import { ChipGroup } from '@/design/Chips';
@@ -20,8 +20,7 @@ import { DateRangeFields } from '../shared/DateRangeFields';
 import type { Exporter } from './useExport';
 
 const text = strings.backup.export;
-const PERIODS = ['month', 'quarter', 'year', 'all', 'custom'] as const;
-const MONTH_COUNTS = { month: 1, quarter: 3, year: 12, all: null };
+const PERIODS = [...RECENT_SPANS, 'custom'] as const;
 const REPORT_THEME = { colors: lightColors, markPaths: MARK_PATHS };
 
 export function ReportCard({ exporter }: { exporter: Exporter }) {
@@ -35,10 +34,12 @@ export function ReportCard({ exporter }: { exporter: Exporter }) {
   );
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('quarter');
   const [customRange, setCustomRange] = useState(() =>
-    getRecentRange(MONTH_COUNTS.month, firstDate, today),
+    getRecentRange(MONTH_COUNT_BY_SPAN.month, firstDate, today),
   );
   const range =
-    period === 'custom' ? customRange : getRecentRange(MONTH_COUNTS[period], firstDate, today);
+    period === 'custom'
+      ? customRange
+      : getRecentRange(MONTH_COUNT_BY_SPAN[period], firstDate, today);
   const exportReport = () =>
     exporter.runExport((runtime, onProgress) =>
       shareReport(runtime, range, REPORT_THEME, onProgress),

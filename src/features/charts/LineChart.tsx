@@ -40,7 +40,7 @@ export function LineChart({
   if (values.length === 0) {
     return (
       <View style={styles.empty}>
-        <Text color="quietText" align="center">
+        <Text color="secondaryText" align="center">
           {strings.history.emptyRange}
         </Text>
       </View>

@@ -18,7 +18,7 @@ export function ChartLabel(props: TextProps) {
     <SvgText
       fontFamily={fontFamilies.semibold}
       fontSize={CHART_FONT_SIZE}
-      fill={colors.quietText}
+      fill={colors.secondaryText}
       {...props}
     />
   );
@@ -42,7 +42,7 @@ export function ChartAxes({
             x2={plot.x + plot.width}
             y1={y}
             y2={y}
-            stroke={colors.quietText}
+            stroke={colors.secondaryText}
             opacity={0.18}
           />
           <ChartLabel x={0} y={y + 4}>

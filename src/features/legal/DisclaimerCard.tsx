@@ -5,7 +5,7 @@ import { strings } from '@/i18n/strings';
 export function DisclaimerCard() {
   return (
     <Card title={strings.common.disclaimerTitle}>
-      <Text color="quietText">{strings.common.disclaimer}</Text>
+      <Text color="secondaryText">{strings.common.disclaimer}</Text>
     </Card>
   );
 }

@@ -8,7 +8,7 @@ function LegalScreen({ title, sections }: typeof strings.legal.privacy) {
     <Screen title={title} exit="close">
       {sections.map(({ heading, body }) => (
         <Card key={heading} title={heading}>
-          <Text color="quietText">{body}</Text>
+          <Text color="secondaryText">{body}</Text>
         </Card>
       ))}
     </Screen>

@@ -48,7 +48,7 @@ function MetricEntryForm({
   entry: MetricEntry | undefined;
 }) {
   const { clock } = useRuntime().services;
-  const { diary, now } = useInitialState();
+  const { diary } = useInitialState();
   const { formatNumber } = useFormatter();
   const canEdit = useCanUseFeature('customMetrics');
   const describeEntry = useMetricEntry(metric);
@@ -58,7 +58,7 @@ function MetricEntryForm({
   const form = useEntryForm({
     defaultValues: {
       value: entry ? formatNumber(entry.value) : '',
-      recordedAt: entry?.recordedAt ?? now,
+      recordedAt: entry?.recordedAt ?? null,
       shotId: entry ? entry.shotId : offeredShotId,
       note: entry?.note ?? '',
     },

@@ -91,7 +91,7 @@ function NutrientField({
   form: EntryForm<NutritionValues>;
   nutrient: Nutrient;
 }) {
-  // The "at least one amount" error stands on the calories field, and any field can clear it.
+  // The "at least one amount" error is attached to the calories field, and any field can clear it.
   const field = useField(form, nutrient, ['calories']);
   const { label, unit } = text.nutrients[nutrient];
   return (

@@ -19,7 +19,7 @@ export function NutritionTodayCard() {
         style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
       >
         <Text variant="heading">{strings.nutrition.today}</Text>
-        <Icon icon={ChevronRightIcon} color="quietText" />
+        <Icon icon={ChevronRightIcon} color="secondaryText" />
       </Pressable>
       <DailyTotals date={today} />
     </Card>

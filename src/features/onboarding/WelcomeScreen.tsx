@@ -30,8 +30,8 @@ export function WelcomeScreen() {
   return (
     <Screen
       hasGradient
-      emblem={
-        <View style={styles.emblem}>
+      logo={
+        <View style={styles.logo}>
           <Mark size={72} />
         </View>
       }
@@ -50,4 +50,4 @@ export function WelcomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ emblem: { paddingTop: spacing.xxl, paddingLeft: spacing.xs } });
+const styles = StyleSheet.create({ logo: { paddingTop: spacing.xxl, paddingLeft: spacing.xs } });

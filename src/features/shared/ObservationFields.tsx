@@ -7,10 +7,10 @@ import { Card } from '@/design/Card';
 import { useDialog } from '@/design/Dialog';
 import { LinkIcon } from '@/design/icons';
 import { ListRow } from '@/design/ListRow';
-import { useDiaryField, useFormatter, useMainRoute, useToday } from '@/diary/hooks';
+import { useDiaryField, useFormatter, useMainRoute, useNow, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
-import { DateTimeField } from './dateFields';
+import { DateTimeField, type EntryTimeProps } from './dateFields';
 import { NoteField } from './NoteField';
 import type { FieldProps } from './useEntryForm';
 
@@ -18,7 +18,7 @@ const text = strings.sideEffects;
 const OFFERED_SHOT_COUNT = 5;
 
 interface ObservationFieldsProps {
-  readonly time: FieldProps<Instant>;
+  readonly time: EntryTimeProps;
   readonly shotId: FieldProps<string | null>;
   readonly note: FieldProps<string>;
 }
@@ -32,12 +32,13 @@ function getPrecedingShots(shots: readonly Shot[], instant: Instant): Shot[] {
 /** The time, linked shot and note that side effects and metric entries share. */
 export function ObservationFields({ time, shotId, note }: ObservationFieldsProps) {
   const formatter = useFormatter();
+  const now = useNow();
   const today = useToday();
   const mainRoute = useMainRoute();
   const showDialog = useDialog();
   const shots = useDiaryField('shots');
   const medications = useDiaryField('medications');
-  const precedingShots = getPrecedingShots(shots, time.value);
+  const precedingShots = getPrecedingShots(shots, time.value ?? now);
   const linkedShot = shots.findLast(({ id }) => id === shotId.value);
 
   function changeTime(instant: Instant) {

@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, createElement, use, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
+  findDateWithoutClockChange,
   getNoon,
   toInstant,
   toLocalDate,
@@ -11,8 +13,7 @@ import {
 } from '@/core/calendar';
 import { PickerField } from '@/design/fields';
 import { CalendarIcon, ClockIcon } from '@/design/icons';
-import { useFormatter, useToday } from '@/diary/hooks';
-import { REFERENCE_SUNDAY } from '@/i18n/formatter';
+import { useFormatter, useNow, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import type { DatePicker, DatePickerProps } from '@/services/datePicker';
 import type { FieldProps } from './useEntryForm';
@@ -20,6 +21,10 @@ import type { FieldProps } from './useEntryForm';
 export const DatePickerContext = createContext<DatePicker | null>(null);
 
 const LAST_MINUTE = '23:59';
+
+export type EntryTimeProps = Omit<FieldProps<Instant>, 'value'> & {
+  readonly value: Instant | null;
+};
 
 interface InstantFieldProps extends FieldProps<Instant>, Pick<DatePickerProps, 'mode' | 'maximum'> {
   readonly label: string;
@@ -38,7 +43,10 @@ function InstantField({
   maximum,
 }: InstantFieldProps) {
   const datePicker = use(DatePickerContext);
+  const isFocused = useIsFocused();
   const [isOpen, setOpen] = useState(false);
+  // iOS dismisses the picker without an event when a link opens another screen.
+  if (isOpen && !isFocused) setOpen(false);
   if (!datePicker) throw new Error('date fields require a DatePickerContext provider');
 
   function openPicker() {
@@ -74,13 +82,16 @@ function InstantField({
   );
 }
 
-/** The time of an entry, up to the end of today. The form's schema refuses a later time today. */
-export function DateTimeField(field: FieldProps<Instant>) {
+/** The time of an entry. Null follows the clock, so that a form left open does not backdate its entry. */
+export function DateTimeField(field: EntryTimeProps) {
+  const now = useNow();
+  const value = field.value ?? now;
   const today = useToday();
-  const text = useFormatter().formatRelativeDateTime(field.value, today);
+  const text = useFormatter().formatRelativeDateTime(value, today);
   return (
     <InstantField
       {...field}
+      value={value}
       label={strings.common.dateAndTime}
       text={text}
       mode="datetime"
@@ -118,7 +129,7 @@ export function TimeField({
       {...props}
       mode="time"
       text={useFormatter().formatTimeOfDay(value)}
-      value={toInstant(REFERENCE_SUNDAY, value)}
+      value={toInstant(findDateWithoutClockChange(useToday()), value)}
       onChange={(instant) => onChange(toTimeOfDay(instant))}
     />
   );

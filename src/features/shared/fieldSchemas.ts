@@ -81,10 +81,10 @@ export function createOptionalNumberSchema(limits: DecimalLimits) {
   );
 }
 
-/** An entry's `original` time is always accepted, since the phone's clock may have been set back. */
+/** Null is `now`. An entry's `original` time is always accepted, since the clock may have been set back. */
 export function createPastInstantSchema(now: Instant, original?: Instant) {
   return v.pipe(
-    v.number(),
+    v.nullable(v.number(), now),
     v.check(
       (instant) => instant === original || !isInFuture(instant, now),
       strings.errors.commands.futureDate,

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useController,
   useForm,
@@ -13,6 +13,7 @@ import {
 import type * as v from 'valibot';
 import { useDialog } from '@/design/Dialog';
 import { closeScreen } from '@/design/ScreenHeader';
+import { useRuntime } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { useActions, type CommandRequest, type DeleteRequest } from './useActions';
 
@@ -45,6 +46,7 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
   buildRequest,
   onSaved = closeScreen,
 }: EntryFormOptions<Values, Parsed>): EntryForm<Values> {
+  const { store } = useRuntime();
   const navigation = useNavigation();
   const showDialog = useDialog();
   const { saveCommand, reportError, confirmAndDelete } = useActions();
@@ -64,6 +66,13 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
         options,
       ),
   });
+
+  useEffect(() => {
+    if (!isDirty) return;
+    store.setState(({ editedFormCount }) => ({ editedFormCount: editedFormCount + 1 }));
+    return () =>
+      store.setState(({ editedFormCount }) => ({ editedFormCount: editedFormCount - 1 }));
+  }, [isDirty, store]);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const { discardTitle: title, discardMessage: message, discard, keepEditing } = strings.forms;

@@ -75,7 +75,7 @@ function ScreenOverlays({ children }: { children: ReactNode }) {
   useEffect(hideToast, []);
   return (
     <>
-      <DialogProvider>{children}</DialogProvider>
+      <DialogProvider isFocused={isFocused}>{children}</DialogProvider>
       {isFocused && <ToastHost />}
     </>
   );

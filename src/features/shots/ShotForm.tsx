@@ -8,7 +8,7 @@ import { ChipGroup } from '@/design/Chips';
 import { FieldError, TextField } from '@/design/fields';
 import { Cell, Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
-import { useFormatter } from '@/diary/hooks';
+import { useFormatter, useNow } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { DateTimeField } from '../shared/dateFields';
 import { FormScreen } from '../shared/FormScreen';
@@ -30,7 +30,8 @@ export function ShotForm({
   initialMedication: Medication;
   shot: Shot | undefined;
 }) {
-  const { diary, now } = useInitialState();
+  const { diary } = useInitialState();
+  const now = useNow();
   const formatter = useFormatter();
   const describeShot = useShotEntry();
   const form = useShotForm(initialMedication, shot);
@@ -101,7 +102,7 @@ export function ShotForm({
         <ShotOutcomeRow
           medication={medication}
           shots={getMedicationShots(diary.shots, medication.id)}
-          draft={{ existing: shot, takenAt: takenAt.value, attribution: attribution.value }}
+          draft={{ existing: shot, takenAt: takenAt.value ?? now, attribution: attribution.value }}
           onChange={attribution.onChange}
         />
       </Card>

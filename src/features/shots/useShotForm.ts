@@ -19,7 +19,7 @@ const text = strings.shots;
 interface ShotValues {
   readonly medicationId: string;
   readonly dose: string;
-  readonly takenAt: Instant;
+  readonly takenAt: Instant | null;
   readonly attribution: AttributionChoice;
   readonly site: InjectionSite | null;
   readonly note: string;
@@ -63,8 +63,8 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
   }
 
   async function buildRequest(
-    { dose, note }: Pick<Shot, 'dose' | 'note'>,
-    { medicationId, takenAt, attribution, site }: ShotValues,
+    { dose, takenAt, note }: Pick<Shot, 'dose' | 'takenAt' | 'note'>,
+    { medicationId, attribution, site }: ShotValues,
   ) {
     const { diary } = store.getState();
     const medication = requireRecord(diary.medications, medicationId);
@@ -113,7 +113,7 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
   const defaultValues: ShotValues = {
     medicationId: initialMedication.id,
     dose: formatDoseAmount((existing ?? initialMedication).dose, formatter.locale.decimalSeparator),
-    takenAt: existing?.takenAt ?? initial.now,
+    takenAt: existing?.takenAt ?? null,
     attribution: 'automatic',
     site: existing ? existing.site : defaultSite,
     note: existing?.note ?? '',

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Instant } from '@/core/calendar';
 import { saveMetricEntry } from '@/core/commands/metrics';
 import { saveSideEffect } from '@/core/commands/sideEffects';
 import { SIDE_EFFECT_TYPES, type SideEffectEntry } from '@/core/model';
@@ -17,7 +18,8 @@ import { useSymptomEntry } from './useSymptomEntry';
 
 const text = strings.sideEffects;
 
-interface SideEffectValues extends Pick<SideEffectEntry, 'occurredAt' | 'shotId' | 'note'> {
+interface SideEffectValues extends Pick<SideEffectEntry, 'shotId' | 'note'> {
+  readonly occurredAt: Instant | null;
   /** A built-in type, or the id of a 1-to-5 metric. */
   readonly type: string | null;
   readonly severity: number | null;
@@ -33,12 +35,12 @@ export function SideEffectScreen() {
 
 function SideEffectForm({ entry }: { entry: SideEffectEntry | undefined }) {
   const { clock } = useRuntime().services;
-  const { diary, now } = useInitialState();
+  const { diary } = useInitialState();
   const describeSymptom = useSymptomEntry();
   const defaultValues: SideEffectValues = entry ?? {
     type: null,
     severity: null,
-    occurredAt: now,
+    occurredAt: null,
     shotId: findLastTakenShot(diary.shots)?.id ?? null,
     note: '',
   };

@@ -55,7 +55,7 @@ export function SymptomSummaryCard({ symptoms }: { symptoms: readonly Symptom[] 
           </View>
         </Cell>
       </Row>
-      {summaries.length === 0 && <Text color="quietText">{strings.history.emptyRange}</Text>}
+      {summaries.length === 0 && <Text color="secondaryText">{strings.history.emptyRange}</Text>}
       {summaries.slice(0, isExpanded ? undefined : COLLAPSED_TYPE_COUNT).map((summary, index) => (
         <SummaryRow key={index} summary={summary} largestCount={largestCount} />
       ))}

@@ -13,7 +13,7 @@ export interface SiteState {
 export function SiteMarker({ x, y, state }: { x: number; y: number; state: SiteState }) {
   const { colors } = useTheme();
   const { isSelected, isSuggested, isLast, isLocked } = state;
-  const outline = isLast ? colors.notice : colors.quietText;
+  const outline = isLast ? colors.notice : colors.secondaryText;
   return (
     <G opacity={isLocked ? 0.55 : 1}>
       {isSuggested && (

@@ -17,7 +17,7 @@ export function HealthBanner() {
     <Banner
       icon={HeartIcon}
       title={strings.weight.healthOffTitle}
-      message={strings.weight.healthOffMessage(strings.terms.healthStore[device.platform])}
+      message={strings.weight.healthOffMessage[device.platform]}
       actions={[
         {
           label: strings.common.openSettings,

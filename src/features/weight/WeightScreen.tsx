@@ -14,7 +14,6 @@ import { createPastInstantSchema } from '../shared/fieldSchemas';
 import { FormScreen } from '../shared/FormScreen';
 import { RecordRoute } from '../shared/RecordRoute';
 import { useEntryForm, useField } from '../shared/useEntryForm';
-import { useInitialState } from '../shared/useInitialState';
 import { HealthBanner } from './HealthBanner';
 import { useWeightEntry } from './useWeightEntry';
 import { useWeightInput } from './useWeightInput';
@@ -27,13 +26,12 @@ export function WeightScreen() {
 
 function WeightForm({ entry }: { entry: WeightEntry | undefined }) {
   const { clock, device } = useRuntime().services;
-  const { now } = useInitialState();
   const { formatWeight } = useFormatter();
   const { healthSync } = useDiaryField('settings');
   const describeWeight = useWeightEntry();
   const { unit, initialText, weightSchema } = useWeightInput(entry?.kg ?? null);
   const form = useEntryForm({
-    defaultValues: { weight: initialText, measuredAt: entry?.measuredAt ?? now },
+    defaultValues: { weight: initialText, measuredAt: entry?.measuredAt ?? null },
     createSchema: () =>
       v.object({
         weight: weightSchema,

@@ -18,8 +18,10 @@ export const weight = {
     `Health sync is on, so this is also sent to ${healthStore}.`,
   editStaysHere: (healthStore: string) => `Changes made here are not sent to ${healthStore}.`,
   healthOffTitle: 'Health access off',
-  healthOffMessage: (healthStore: string) =>
-    `Weights are not syncing with ${healthStore}. You can still log them here.`,
+  healthOffMessage: {
+    ios: 'You can still log weights here. To sync them, allow access under Privacy & Security, then Health.',
+    android: 'You can still log weights here. To sync them, allow access in Health Connect.',
+  },
   empty: {
     title: 'No weights yet',
     message: 'Log one, or switch on health sync in Settings, and your chart starts here.',

@@ -28,7 +28,7 @@ function renderTitle({ range, now, formatter, theme }: ReportContext): Html {
     <div class="brand figures">
       <div>
         <h3>${common.appName}</h3>
-        <p class="quiet">${text.createdOn(formatter.formatInstant(now, 'dateWithYear'))}</p>
+        <p class="secondary">${text.createdOn(formatter.formatInstant(now, 'dateWithYear'))}</p>
       </div>
       <svg class="mark" viewBox="0 0 100 100">${markPaths}</svg>
     </div>
@@ -38,7 +38,7 @@ function renderTitle({ range, now, formatter, theme }: ReportContext): Html {
 function renderShotPage(table: Html, { range, formatter }: ReportContext): Html {
   return html`<header class="spread">
       <h2>${text.shots} <small>${text.newestFirst}</small></h2>
-      <p class="quiet">${formatDateRange(range, formatter)}</p>
+      <p class="secondary">${formatDateRange(range, formatter)}</p>
     </header>
     ${table}`;
 }

@@ -3,7 +3,7 @@ import type { Diary } from '@/core/model';
 import type { DateRange } from '@/core/periods';
 import type { Formatter } from '@/i18n/formatter';
 
-type ColorName = 'page' | 'line' | 'text' | 'quietText' | 'accent' | 'accentTint' | 'notice';
+type ColorName = 'page' | 'line' | 'text' | 'secondaryText' | 'accent' | 'accentTint' | 'notice';
 
 /** The app's look, passed in because the design layer is above this one. */
 export interface ReportTheme {

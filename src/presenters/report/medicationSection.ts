@@ -16,7 +16,7 @@ const { report: text, terms } = strings;
 
 function renderTile(title: string, total: string, caption: string): Html {
   return html`<li>
-    <strong>${title}</strong> <span>${total}</span> <span class="quiet">${caption}</span>
+    <strong>${title}</strong> <span>${total}</span> <span class="secondary">${caption}</span>
   </li>`;
 }
 
@@ -70,7 +70,7 @@ function renderMedication(
     <div class="spread">
       <div>
         <h3>${medication.name} <small>${details}</small></h3>
-        <p class="quiet">${status}</p>
+        <p class="secondary">${status}</p>
       </div>
       <div class="figures">
         <h3><small>${text.total}</small> ${formatter.formatDose(total)}</h3>

@@ -4,7 +4,7 @@ import { html, type Html } from './html';
 export function renderEmptySection(title: string): Html {
   return html`<section>
     <h2>${title}</h2>
-    <p class="quiet">${strings.report.nothingLogged}</p>
+    <p class="secondary">${strings.report.nothingLogged}</p>
   </section>`;
 }
 

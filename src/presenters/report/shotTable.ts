@@ -47,7 +47,7 @@ function buildRow(shot: Shot, medicationName: string, formatter: Formatter): Row
   const content = html`<tbody>
     <tr>
       <td>${date}</td>
-      <td class="quiet">${isTaken(shot) ? formatter.formatTime(shot.takenAt) : noValue}</td>
+      <td class="secondary">${isTaken(shot) ? formatter.formatTime(shot.takenAt) : noValue}</td>
       <td>${medicationName}</td>
       <td class="dose">${isTaken(shot) ? formatter.formatDose(shot.dose) : noValue}</td>
       <td>${shot.site ? terms.sites[shot.site] : noValue}</td>

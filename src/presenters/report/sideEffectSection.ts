@@ -22,7 +22,9 @@ function renderRow(
       <td>${summary.count}</td>
       <td>${formatter.formatNumber(summary.averageSeverity, 1)}</td>
       <td>${entries.reduce((highest, { severity }) => Math.max(highest, severity), 0)}</td>
-      <td class="quiet">${latest && formatter.formatInstant(latest.occurredAt, 'dateWithYear')}</td>
+      <td class="secondary">
+        ${latest && formatter.formatInstant(latest.occurredAt, 'dateWithYear')}
+      </td>
     </tr>
   </tbody>`;
 }
@@ -39,7 +41,7 @@ export function renderSideEffectSection({ diary, range, formatter }: ReportConte
   return html`<section class="unbroken">
     <div class="spread">
       <h2>${text.sideEffects}</h2>
-      <p class="quiet">${text.severityScale}</p>
+      <p class="secondary">${text.severityScale}</p>
     </div>
     <div class="columns">
       ${columns.map((column) => column.length > 0 && renderTable(text.sideEffectColumns, column))}

@@ -23,7 +23,7 @@ h1 { font-size: 19pt; line-height: 23pt; letter-spacing: -0.3pt }
 h2 { font-size: 11pt; line-height: 18pt; color: ${colors.accent} }
 h3 { font-size: 11pt; line-height: 14pt }
 small { font-size: 9pt; font-weight: 400 }
-small, .quiet, .note, .legend, th, footer { color: ${colors.quietText} }
+small, .secondary, .note, .legend, th, footer { color: ${colors.secondaryText} }
 header { padding-bottom: 7pt; border-bottom: 1.5pt solid ${colors.accent} }
 footer { margin-top: auto; padding-top: 8pt }
 footer, .legend { font-size: 7.5pt; line-height: 10pt }
@@ -40,14 +40,14 @@ svg { display: block; stroke-linecap: round; stroke-linejoin: round }
   border-radius: 5pt; background: ${colors.page} }
 .steps li:last-child { background: ${colors.accentTint} }
 .steps strong { font-size: 10pt }
-.steps .quiet { font-size: 7pt; line-height: 10pt }
+.steps .secondary { font-size: 7pt; line-height: 10pt }
 
-.chart { width: 100%; margin-top: 2pt; font-size: ${CHART_FONT_SIZE}px; fill: ${colors.quietText} }
+.chart { width: 100%; margin-top: 2pt; font-size: ${CHART_FONT_SIZE}px; fill: ${colors.secondaryText} }
 .band { fill: ${colors.page}; stroke: white }
 .band:nth-last-of-type(odd) { fill: ${colors.accentTint} }
 .band-label { fill: ${colors.accent}; font-weight: 600 }
 .legend { text-align: center }
-.grid { stroke: ${colors.quietText}; stroke-opacity: 0.2 }
+.grid { stroke: ${colors.secondaryText}; stroke-opacity: 0.2 }
 .line { fill: none; stroke: ${colors.accent}; stroke-width: 2 }
 .marker { fill: ${colors.accent}; stroke: white }
 
