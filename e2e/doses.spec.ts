@@ -124,5 +124,5 @@ test('the oldest of 520 shots is reachable by scrolling', async ({ app, page }) 
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
     await expect(app.screen.getByText(/^Mon, 23 Jan 2017/)).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  }).toPass({ intervals: [0] });
 });

@@ -3,8 +3,16 @@ import type { Clock } from '@/services/clock';
 import type { PhoneStore } from './phoneState';
 
 const POLL_INTERVAL_MS = 1000;
+const IDLE_DELAY_MS = 100;
 
 export type ClockStandIn = Clock & { setNow(instant: Instant): void };
+
+/** A browser draws on the JavaScript thread, so this waits for the next frame to end. Jest draws nothing. */
+async function waitForIdle(): Promise<void> {
+  if (!('requestAnimationFrame' in globalThis)) return;
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => setTimeout(resolve, IDLE_DELAY_MS));
+}
 
 /** A clock at an adjustable offset from `getSystemTime`. */
 export function createClockStandIn(phone: PhoneStore, getSystemTime: () => Instant): ClockStandIn {
@@ -13,13 +21,7 @@ export function createClockStandIn(phone: PhoneStore, getSystemTime: () => Insta
   return {
     getNow,
     setNow: (instant) => phone.setState({ clockOffsetMs: instant - getSystemTime() }),
-    // Jest and Safari have no idle callbacks.
-    waitForIdle: () =>
-      new Promise((resolve) =>
-        'requestIdleCallback' in globalThis
-          ? requestIdleCallback(() => resolve(), { timeout: 250 })
-          : resolve(),
-      ),
+    waitForIdle,
     syncTimeZone: () => Promise.resolve(),
     onMinute(listener) {
       let lastMinute = getMinute();

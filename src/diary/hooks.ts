@@ -6,9 +6,11 @@ import { canUseFeature, type PlusFeature } from '@/core/tiers';
 import { getWeightUnit, type WeightUnit } from '@/core/weight';
 import type { Formatter } from '@/i18n/formatter';
 import type { DiaryRuntime } from './runtime';
-import type { DiaryState } from './state';
+import type { DiaryState, DiaryStore } from './state';
 
 export const RuntimeContext = createContext<DiaryRuntime | null>(null);
+/** A copy of the store that a subtree renders from. Commands always use the runtime's own. */
+export const DisplayedStoreContext = createContext<DiaryStore | null>(null);
 
 export function useRuntime(): DiaryRuntime {
   const runtime = use(RuntimeContext);
@@ -18,7 +20,8 @@ export function useRuntime(): DiaryRuntime {
 
 /** `select` must return a primitive or an object from the state, not a new object. */
 export function useDiaryState<Value>(select: (state: DiaryState) => Value): Value {
-  return useStore(useRuntime().store, select);
+  const { store } = useRuntime();
+  return useStore(use(DisplayedStoreContext) ?? store, select);
 }
 
 export function useDiary(): Diary {

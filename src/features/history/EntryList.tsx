@@ -89,8 +89,7 @@ export function EntryList<Entry extends { id: string }>({
         }
         keyExtractor={({ type, record }) => `${type}/${record.id}`}
         initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={7}
         onEndReached={
           recordCount < records.length ? () => setRecordCount(recordCount * 2) : undefined
         }

@@ -4,6 +4,7 @@ import { Cell, Row } from '@/design/layout';
 import { Screen } from '@/design/Screen';
 import { useDiaryField, useFormatter, useNow } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
+import { usePreloadedHistory } from '../history/historyTabs';
 import { NoMedicationState } from '../medications/NoMedicationState';
 import { NutritionTodayCard } from '../nutrition/NutritionTodayCard';
 import { ReminderBanner } from '../reminders/ReminderBanner';
@@ -16,6 +17,7 @@ import { SideEffectsTile, WeightTile } from './summaryTiles';
 import { SyncFailureBanners } from './SyncFailureBanners';
 
 export function HomeScreen() {
+  usePreloadedHistory();
   const now = useNow();
   const formatter = useFormatter();
   const settings = useDiaryField('settings');

@@ -4,6 +4,7 @@ import { HouseIcon, ListIcon, PlusIcon, SettingsIcon, SyringeIcon } from '@/desi
 import { TabBar } from '@/design/TabBar';
 import { useDiaryState } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
+import { DeferredWhileHidden } from './DeferredWhileHidden';
 
 const { tabs } = strings.shell;
 const TABS = [
@@ -21,6 +22,7 @@ export function TabsLayout() {
 
   return (
     <Tabs
+      screenLayout={({ children }) => <DeferredWhileHidden>{children}</DeferredWhileHidden>}
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
         <TabBar
