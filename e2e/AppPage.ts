@@ -9,7 +9,7 @@ const START_TIME = '2027-01-07T12:00:00Z';
 export const WIDE_VIEWPORT = { width: 1280, height: 900 };
 
 /** Drives the app as a user does, and the simulated phone through the dev entry. */
-export class AppPage {
+class AppPage {
   constructor(page) {
     this.page = page;
     this.screen = page.getByRole('main');

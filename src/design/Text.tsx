@@ -45,7 +45,6 @@ const variants = StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   heading: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 23 },
-  lead: { fontFamily: fontFamilies.medium, fontSize: 17, lineHeight: 24 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 21 },
   smallLabel: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },

@@ -29,7 +29,7 @@ interface FieldFrameProps {
   readonly isErrorHidden?: boolean;
 }
 
-export function FieldFrame({
+function FieldFrame({
   label,
   isLabelHidden,
   error,

@@ -114,14 +114,14 @@ function downsamplePoints(
 }
 
 function getDateTicks(
-  { from, to }: DateRange,
+  { range: { from, to }, points }: TimeChartData,
   plot: Rectangle,
   getX: (instant: Instant) => number,
 ): TimeChartGeometry['dateTicks'] {
   const dayCount = countDaysBetween(from, to);
   const middleDate = addCalendarDays(from, Math.round(dayCount / 2));
   const middleTick = { date: middleDate, x: getX(getNoon(middleDate)), anchor: 'middle' } as const;
-  if (dayCount === 0) return [middleTick];
+  if (dayCount === 0) return [{ ...middleTick, x: getX(points[0]?.instant ?? getNoon(from)) }];
   return [
     { date: from, x: plot.x, anchor: 'start' },
     ...(dayCount > 3 ? [middleTick] : []),
@@ -183,7 +183,7 @@ export function buildTimeChart(
       .join(''),
     markers: (points.length <= MAX_MARKER_COUNT ? points : points.slice(-1)).map(toPosition),
     valueTicks: tickValues.map((value) => ({ value, y: getY(value) })),
-    dateTicks: getDateTicks(range, plot, getX),
+    dateTicks: getDateTicks(data, plot, getX),
     timeBands: timeBands
       .filter((band) => band.end > start && band.start < end)
       .map(toBandRectangle),

@@ -30,7 +30,7 @@ interface WidgetContent {
 }
 
 /** "1:24:09", counting down each second and stopping at zero. */
-export function LiveTimer({ until }: { until: Instant }) {
+function LiveTimer({ until }: { until: Instant }) {
   const { clock } = useRuntime().services;
   const [now, setNow] = useState(clock.getNow);
   useEffect(() => {

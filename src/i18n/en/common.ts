@@ -10,7 +10,6 @@ export const common = {
   close: 'Close',
   back: 'Back',
   done: 'Done',
-  edit: 'Edit',
   change: 'Change',
   delete: 'Delete',
   undo: 'Undo',
