@@ -44,10 +44,18 @@ export function createMedication({ app, model, random }) {
     startDate: getLocalDate(app.now),
   });
   const firstDueDate = getFirstDueDate(input, app.now);
+  const resumed = model
+    .listRecords('medications')
+    .filter(({ active, catalogId }) => !active && catalogId === input.catalogId)
+    .sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1))
+    .at(-1);
+  const origin = resumed
+    ? { id: resumed.id, rescheduledAt: app.now }
+    : { id: app.nextId, createdAt: app.now, rescheduledAt: null };
   return {
     command: addMedication(input),
     updateModel: () =>
-      model.putRecord('medications', { ...input, id: app.nextId, active: true, firstDueDate }),
+      model.putRecord('medications', { ...input, ...origin, active: true, firstDueDate }),
   };
 }
 
@@ -57,6 +65,7 @@ export function editMedication({ app, model, random }) {
   const edited = { ...medication, dose: pickDose(random) };
   if (medication.frequency === 'weekly') {
     edited.weekday = (medication.weekday + random.getInteger(1, 6)) % 7;
+    edited.rescheduledAt = app.now;
     edited.startDate = getLocalDate(app.now);
     edited.firstDueDate = addDays(getFirstDueDate(edited, app.now), random.pickItem([0, 7]));
   }

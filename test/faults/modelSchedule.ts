@@ -37,11 +37,16 @@ export function getNextDueDate(medication, shots) {
   const skipped = settling.filter((skip) =>
     taken.every((shot) => shot.countsFor !== skip.countsFor),
   );
-  const intervalEnds = [
-    ...taken.map(({ takenOn }) => takenOn),
-    ...skipped.map(({ countsFor }) => countsFor),
-  ].map((date) => addDays(date, medication.intervalDays));
-  return [...lowerBounds, ...intervalEnds].sort().at(-1);
+  const anchor = [
+    ...taken.map(({ takenOn, takenAt }) => ({ date: takenOn, takenAt })),
+    ...skipped.map(({ countsFor, takenAt }) => ({ date: countsFor, takenAt })),
+  ]
+    .sort((left, right) => left.date.localeCompare(right.date) || left.takenAt - right.takenAt)
+    .at(-1);
+  const dueDate = [...lowerBounds, addDays(anchor.date, medication.intervalDays)].sort().at(-1);
+  const precedesSchedule =
+    dueDate < medication.startDate || anchor.takenAt <= (medication.rescheduledAt ?? -Infinity);
+  return precedesSchedule ? [dueDate, medication.firstDueDate].sort().at(-1) : dueDate;
 }
 
 /** The first unsettled dose that is due after `instant`. */

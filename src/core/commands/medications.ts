@@ -89,23 +89,40 @@ function getFreeSlotSettings(
     : { freeMedicationId: id };
 }
 
-/** With `replacedId` this is "Switch medication", which archives that one in the same write. */
+export function findArchivedProduct(
+  medications: readonly Medication[],
+  catalogId: string | null,
+): Medication | undefined {
+  if (catalogId === null) return undefined;
+  return medications.findLast(
+    (medication) => !medication.active && medication.catalogId === catalogId,
+  );
+}
+
+/**
+ * An archived product is resumed with its shots, so that a dose already taken is not due again.
+ * With `replacedId` this is "Switch medication", which archives that one in the same write.
+ */
 export function addMedication(input: MedicationInput, replacedId?: string): Command {
   return (context) => {
     const replaced = findEditedRecord(context.diary.medications, replacedId);
     assertCanActivate(context, input.catalogId, replacedId);
     const fields = normalizeInput(input);
+    const resumed = findArchivedProduct(context.diary.medications, fields.catalogId);
     const medication: Medication = {
       ...fields,
-      id: context.createId(),
+      id: resumed?.id ?? context.createId(),
       active: true,
       firstDueDate: getFirstDueDate(fields, context.now),
-      rescheduledAt: null,
-      createdAt: context.now,
+      rescheduledAt: resumed ? context.now : null,
+      createdAt: resumed?.createdAt ?? context.now,
     };
     const archived = updateRecords(replaced ? [replaced] : [], { active: false });
     return {
-      medications: { added: [...archived.added, medication], removed: archived.removed },
+      medications: {
+        added: [...archived.added, medication],
+        removed: resumed ? [...archived.removed, resumed] : archived.removed,
+      },
       settings: getFreeSlotSettings(context, medication.id),
     };
   };

@@ -1,15 +1,13 @@
 import { HOUR_MS, toLocalDate, type LocalDate } from '../calendar';
 import { isSameAmount, type Dose } from '../dose';
 import type { InjectionSite, Medication, Shot, ShotSource } from '../model';
-import { attributeShot } from '../schedule/attribution';
+import { attributeShot, SAME_EVENT_WINDOW_MS } from '../schedule/attribution';
 import { getMedicationShots, isDoseTaken, isTaken } from '../shots';
 import { CommandError, type Command } from './command';
 import { requireWritableMedication } from './guards';
 import { saveShot } from './shots';
 
 const DUPLICATE_WINDOW_MS = 24 * HOUR_MS;
-/** Two reports this close are one dose on any schedule, even with midnight between them. */
-const SAME_EVENT_WINDOW_MS = 3 * HOUR_MS;
 
 interface RemoteShotInput {
   readonly medicationId: string;

@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   countDaysBetween,
   getLaterDate,
+  HOUR_MS,
   toLocalDate,
   type Instant,
   type LocalDate,
@@ -16,6 +17,9 @@ import {
 } from '../shots';
 import { alignToWeekday, getDueAt, getLatestOccurrence, getNextDueDate } from './dueDates';
 
+/** Two times this close belong to one dose on any schedule, even with midnight between them. */
+export const SAME_EVENT_WINDOW_MS = 3 * HOUR_MS;
+
 /**
  * The dose that a shot logged by hand at `takenAt` settles, or null if it is extra.
  * `shots` excludes the shot itself. The result may already be taken or skipped.
@@ -25,6 +29,15 @@ export function attributeShot(
   shots: readonly Shot[],
   takenAt: Instant,
 ): LocalDate | null {
+  // A shot entered twice must not settle the following dose.
+  const sameEvent = shots.findLast(
+    (shot) =>
+      isTaken(shot) &&
+      shot.countsFor !== null &&
+      Math.abs(shot.takenAt - takenAt) < SAME_EVENT_WINDOW_MS,
+  );
+  if (sameEvent) return sameEvent.countsFor;
+
   switch (medication.frequency) {
     case 'weekly':
       return attributeWeeklyShot(medication, shots, takenAt);
@@ -86,6 +99,10 @@ function attributeDailyShot(
   takenAt: Instant,
 ): LocalDate {
   const date = toLocalDate(takenAt);
+  const nextDate = addCalendarDays(date, 1);
+  const isJustBeforeNext = getDueAt(medication, nextDate) - takenAt < SAME_EVENT_WINDOW_MS;
+  if (isJustBeforeNext) return nextDate;
+
   const previousDate = addCalendarDays(date, -1);
   const isPreviousNearer =
     takenAt - getDueAt(medication, previousDate) < getDueAt(medication, date) - takenAt;

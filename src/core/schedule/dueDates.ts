@@ -84,7 +84,9 @@ export function getNextDueDate(medication: Medication, shots: readonly ShotTimin
   const dueDate = getLaterDate(intervalEnd, dayAfterSettled);
   const precedesReschedule =
     medication.rescheduledAt !== null && anchor.takenAt <= medication.rescheduledAt;
-  return precedesReschedule ? getLaterDate(dueDate, medication.firstDueDate) : dueDate;
+  return precedesReschedule || dueDate < medication.startDate
+    ? getLaterDate(dueDate, medication.firstDueDate)
+    : dueDate;
 }
 
 /** The next two dates on which a changed `schedule` could begin. */

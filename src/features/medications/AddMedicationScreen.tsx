@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { addMedication } from '@/core/commands/medications';
+import type { LocalDate } from '@/core/calendar';
+import { addMedication, findArchivedProduct } from '@/core/commands/medications';
 import { updatePreferences } from '@/core/commands/settings';
-import type { Medication } from '@/core/model';
-import { getDueAt, getFirstDueDate } from '@/core/schedule/dueDates';
+import type { Medication, Schedule } from '@/core/model';
+import { getDueAt, getFirstDueDate, getNextDueDate } from '@/core/schedule/dueDates';
+import { getMedicationShots } from '@/core/shots';
 import { canActivateMedication } from '@/core/tiers';
 import { useDialog } from '@/design/Dialog';
 import { useFormatter, useNow, useRuntime, useToday } from '@/diary/hooks';
@@ -48,6 +50,7 @@ export function AddMedicationScreen() {
       ) : (
         <CatalogScreen
           title={title}
+          excludedProductId={replaced?.catalogId}
           subtitle={replaced && text.switchSubtitle(replaced.name)}
           onSelectProduct={(product) => setDefaultValues(createProductValues(product, today))}
           onSelectCustom={(name) => setDefaultValues(createCustomValues(name, today))}
@@ -75,6 +78,17 @@ function AddMedicationForm({
   const showDialog = useDialog();
   const formatter = useFormatter();
   const now = useNow();
+  const { medications, shots } = useInitialState().diary;
+
+  function getFirstDate(schedule: Schedule): LocalDate {
+    const firstDueDate = getFirstDueDate(schedule, now);
+    const resumed = findArchivedProduct(medications, defaultValues.catalogId);
+    if (!resumed) return firstDueDate;
+    return getNextDueDate(
+      { ...resumed, ...schedule, firstDueDate, rescheduledAt: now },
+      getMedicationShots(shots, resumed.id),
+    );
+  }
 
   async function finishSetup() {
     const { diary, reminderPermission } = store.getState();
@@ -112,10 +126,7 @@ function AddMedicationForm({
         form={form}
         onChangeProduct={onChangeProduct}
         describeNextDose={(schedule, route) =>
-          text.firstDue(
-            route,
-            formatter.formatDateTime(getDueAt(schedule, getFirstDueDate(schedule, now))),
-          )
+          text.firstDue(route, formatter.formatDateTime(getDueAt(schedule, getFirstDate(schedule))))
         }
       />
     </FormScreen>

@@ -15,6 +15,8 @@ const text = strings.medications;
 interface CatalogScreenProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** The product that is being switched from. */
+  readonly excludedProductId?: string | null;
   readonly onSelectProduct: (product: CatalogProduct) => void;
   readonly onSelectCustom: (name: string) => void;
 }
@@ -22,12 +24,13 @@ interface CatalogScreenProps {
 export function CatalogScreen({
   title,
   subtitle,
+  excludedProductId,
   onSelectProduct,
   onSelectCustom,
 }: CatalogScreenProps) {
   const [query, setQuery] = useState('');
   const runWithPlus = usePlusAction('customMedications');
-  const products = searchCatalog(query);
+  const products = searchCatalog(query).filter(({ id }) => id !== excludedProductId);
   return (
     <Screen title={title} subtitle={subtitle} exit="close">
       <TextField

@@ -38,7 +38,6 @@ export function MedicationActions({
   const archiveRequest = {
     command: archiveMedication(id),
     confirmation: text.archivedMessage(name),
-    canUndo: false,
   };
   const deleteRequest = {
     command: deleteMedicationWithShots(id),

@@ -13,7 +13,7 @@ export function NoMedicationState() {
     <EmptyState
       icon={SyringeIcon}
       title={hasArchived ? text.noneActiveTitle : text.emptyTitle}
-      message={text.emptyMessage}
+      message={hasArchived ? text.noneActiveMessage : text.emptyMessage}
     >
       <Button icon={PlusIcon} label={text.add} onPress={() => router.navigate('/medication/new')} />
     </EmptyState>
