@@ -23,12 +23,21 @@ function loadHostServices(): typeof import('./browserServices') {
   return Platform.OS === 'web' ? require('./browserServices') : require('./phoneServices');
 }
 
+const IDLE_DELAY_MS = 100;
+
+/** A browser draws on the JavaScript thread, so this waits until the next frame has ended. */
+async function waitForIdle(): Promise<void> {
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => setTimeout(resolve, IDLE_DELAY_MS));
+}
+
 async function assembleDevApp() {
   const phone = await loadPhoneStore();
   const standIns = createStandIns(phone, createAsyncStorage(DATABASE_NAME), Date.now);
   const { DatePicker, device, files } = loadHostServices();
   const runtime = createDiaryRuntime({
     ...standIns,
+    clock: { ...standIns.clock, waitForIdle },
     device,
     files,
     createId: randomUUID,

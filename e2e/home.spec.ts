@@ -51,3 +51,9 @@ for (const { state, title, settings } of BANNER_CASES) {
     expect((await app.readPhoneState()).openedSettings).toBe(settings);
   });
 }
+
+test('a missed dose is still mentioned after the countdown resumes', async ({ app }) => {
+  await app.setClock('2027-01-17T08:00');
+  await expect(app.screen.getByRole('img', { name: '1d 0h to go' })).toBeVisible();
+  await expect(app.getText('Not logged · was due Mon 11 Jan')).toBeVisible();
+});

@@ -81,3 +81,12 @@ for (const [answer, shotCount] of [
     expect((await app.readDiary()).shots).toHaveLength(shotCount);
   });
 }
+
+test('Undo after Archive restores the medication unchanged', async ({ app }) => {
+  const { medications } = await app.readDiary();
+  await app.getRow('Wegovy').click();
+  await app.getRow('Archive').click();
+  await app.getButton('Undo').click();
+  await expect(app.getText('Undone')).toBeVisible();
+  expect((await app.readDiary()).medications).toEqual(medications);
+});

@@ -107,3 +107,11 @@ test.describe('with two medications', () => {
     await expect(app.getButton('Log Shot')).toBeHidden();
   });
 });
+
+test('a site that needs Plus is named if Plus ends while the form is open', async ({ app }) => {
+  await app.getButton('Log Shot').click();
+  await app.screen.getByRole('radio', { name: 'Right thigh' }).click();
+  await app.expirePlus();
+  await app.getButton('Save').click();
+  await expect(app.screen.getByRole('alert')).toContainText('This injection site needs Plus');
+});

@@ -109,3 +109,19 @@ test.describe('health sync', () => {
     await expect(app.panel).toContainText('Written by the app: 1.');
   });
 });
+
+test('changing units from within the form clears the weight and uses the new unit', async ({
+  app,
+}) => {
+  await app.openWithSample('noEntries');
+  await app.getButton('Log Weight').click();
+  await app.getField('Weight').fill('80');
+  await app.getText('Change').click();
+  await app.getRadio('lb, ft-in').click();
+  await app.getButton('Save').click();
+  await expect(app.getField('Weight')).toHaveValue('');
+
+  await app.getField('Weight').fill('180');
+  await app.saveForm();
+  await expect(app.getText('180.0 lb')).toBeVisible();
+});

@@ -3,16 +3,8 @@ import type { Clock } from '@/services/clock';
 import type { PhoneStore } from './phoneState';
 
 const POLL_INTERVAL_MS = 1000;
-const IDLE_DELAY_MS = 100;
 
 export type ClockStandIn = Clock & { setNow(instant: Instant): void };
-
-/** A browser draws on the JavaScript thread, so this waits for the next frame to end. Jest draws nothing. */
-async function waitForIdle(): Promise<void> {
-  if (!('requestAnimationFrame' in globalThis)) return;
-  await new Promise(requestAnimationFrame);
-  await new Promise((resolve) => setTimeout(resolve, IDLE_DELAY_MS));
-}
 
 /** A clock at an adjustable offset from `getSystemTime`. */
 export function createClockStandIn(phone: PhoneStore, getSystemTime: () => Instant): ClockStandIn {
@@ -21,7 +13,7 @@ export function createClockStandIn(phone: PhoneStore, getSystemTime: () => Insta
   return {
     getNow,
     setNow: (instant) => phone.setState({ clockOffsetMs: instant - getSystemTime() }),
-    waitForIdle,
+    waitForIdle: () => Promise.resolve(),
     syncTimeZone: () => Promise.resolve(),
     onMinute(listener) {
       let lastMinute = getMinute();

@@ -7,7 +7,7 @@ import { findLastTakenShot, getMedicationShots } from '@/core/shots';
 import { Banner } from '@/design/Banner';
 import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
-import { LabeledValue } from '@/design/Figure';
+import { IconCaption, LabeledValue } from '@/design/Figure';
 import { ClockIcon, PersonStandingIcon } from '@/design/icons';
 import { Cell, Column, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
@@ -87,6 +87,11 @@ export function CountdownCard({ medication, status }: MedicationStatus) {
           label={strings.home.addSite}
           onPress={() => router.navigate({ pathname: '/log/shot', params: { id: lastShot.id } })}
         />
+      )}
+      {status.missedDate !== null && status.missedDate !== status.doseDate && (
+        <IconCaption icon={ClockIcon}>
+          {strings.home.notLogged(formatter.formatDay(status.missedDate, today))}
+        </IconCaption>
       )}
       <PendingReminders medication={medication} />
     </Card>

@@ -7,7 +7,7 @@ import { TextField } from '@/design/fields';
 import { RulerIcon } from '@/design/icons';
 import { ListRow } from '@/design/ListRow';
 import { Text } from '@/design/Text';
-import { useDiaryField, useFormatter, useRuntime } from '@/diary/hooks';
+import { useDiaryField, useFormatter, useRuntime, useWeightUnit } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { DateTimeField } from '../shared/dateFields';
 import { createPastInstantSchema } from '../shared/fieldSchemas';
@@ -21,7 +21,13 @@ import { useWeightInput } from './useWeightInput';
 const text = strings.weight;
 
 export function WeightScreen() {
-  return <RecordRoute collection="weights">{(entry) => <WeightForm entry={entry} />}</RecordRoute>;
+  // The units can be changed from within the form. That resets it, so typed digits are not reinterpreted.
+  const unit = useWeightUnit();
+  return (
+    <RecordRoute collection="weights">
+      {(entry) => <WeightForm key={unit} entry={entry} />}
+    </RecordRoute>
+  );
 }
 
 function WeightForm({ entry }: { entry: WeightEntry | undefined }) {

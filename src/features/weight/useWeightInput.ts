@@ -1,13 +1,11 @@
 import { formatWeightAmount } from '@/core/weight';
 import { useFormatter, useWeightUnit } from '@/diary/hooks';
-import { useState } from 'react';
 import { createWeightSchema } from '../shared/fieldSchemas';
 
 /** The initial text, unit and schema of a weight field that starts at `initialKg`, or empty. */
 export function useWeightInput(initialKg: number | null) {
   const formatter = useFormatter();
-  // Fixed at mount, so that changing units from within the form cannot reinterpret typed digits.
-  const [unit] = useState(useWeightUnit());
+  const unit = useWeightUnit();
   const original =
     initialKg === null
       ? undefined

@@ -6,6 +6,7 @@ export const errors = {
   writeFailed:
     'Your phone could not store this, and your log is unchanged. Check that it has free space, then try again.',
   unexpected: 'Something unexpected went wrong. Your log is unchanged. Please try again.',
+  siteNeedsPlus: 'This injection site needs Plus. Choose Left abdomen to save the shot.',
   commands: {
     recordNotFound: 'This is no longer in your log.',
     invalidValue: 'One of the values is not valid. Check them and try again.',

@@ -9,7 +9,8 @@ export const forms = {
   tooLong: (maxLength: number, length: number) =>
     `Use at most ${maxLength} characters. This has ${length}.`,
   malformed,
-  ambiguousSeparator: 'This could mean thousands or decimals. Leave out any thousands separator.',
+  ambiguousSeparator:
+    'This could mean thousands or decimals. Use fewer decimals, or no thousands separator.',
   tooManyDecimals: (digitCount: number) =>
     digitCount === 0
       ? 'Enter a whole number.'
@@ -26,7 +27,7 @@ export const forms = {
   doseTooSmall: (minimum: string) => `Enter at least ${minimum}.`,
   doseTooLarge: {
     mg: 'Enter at most 100 mg.',
-    mcg: 'Enter at most 100 mcg. A larger amount can be entered in mg.',
+    mcg: 'Enter at most 100 mcg. A larger amount can be entered in mg, once that is the medication’s unit.',
   } satisfies Record<DoseUnit, string>,
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered has not been saved.',

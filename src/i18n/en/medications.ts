@@ -8,6 +8,7 @@ export const medications = {
   emptyTitle: 'Add your first medication',
   noneActiveTitle: 'No active medication',
   emptyMessage: 'Set its dose and schedule, and the countdown and reminders start from there.',
+  noneActiveMessage: 'Add one, or resume an archived one from its page under Medications.',
   add: 'Add medication',
   addDetail: 'Set one up to log shots',
   addedMessage: (name: string) => `${name} added`,
