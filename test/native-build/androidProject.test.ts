@@ -130,4 +130,11 @@ test('Notifee is patched to restart React Native after its host was destroyed', 
     'node_modules/@notifee/react-native/android/src/main/java/io/invertase/notifee/HeadlessTask.java',
   );
   expect(source).toContain('mIsReactContextInitialized.getAndSet(false)');
+
+  // The reset uses the context parameter of startTask, and compiles in no other method.
+  const patchedMethodNames = source
+    .split(/^ {2}(?=public |private )/m)
+    .filter((method) => method.includes('mIsReactContextInitialized.getAndSet(false)'))
+    .map((method) => method.match(/(\w+)\(/)[1]);
+  expect(patchedMethodNames).toEqual(['startTask']);
 });
