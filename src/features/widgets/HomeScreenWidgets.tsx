@@ -65,9 +65,7 @@ export function WidgetCountdown({
     <Row wrap gap="lg">
       <Ring size={ringSize} {...describeRing(entry)} colors={getRingColors(colors, tone)} />
       <Cell minWidth={116}>
-        <Text variant="heading" numberOfLines={1}>
-          {title}
-        </Text>
+        <Text variant="heading">{title}</Text>
         {typeof headline !== 'string' && (
           <Text variant="heading" color="accent">
             {headline}
