@@ -54,3 +54,15 @@ export function indexById<Item extends { readonly id: string }>(
   }
   return itemsById;
 }
+
+/** Caches the result of `compute` for each array. The arrays must not be mutated. */
+export function memoizeByArray<Item, Result>(
+  compute: (items: readonly Item[]) => Result,
+): (items: readonly Item[]) => Result {
+  const results = new WeakMap<readonly Item[], { result: Result }>();
+  return (items) => {
+    const entry = results.get(items) ?? { result: compute(items) };
+    results.set(items, entry);
+    return entry.result;
+  };
+}

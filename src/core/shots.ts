@@ -1,18 +1,18 @@
-import { groupByKey } from './arrays';
+import { groupByKey, memoizeByArray } from './arrays';
 import { getNoon, type Instant, type LocalDate } from './calendar';
 import type { Shot } from './model';
 
 const NO_SHOTS: readonly Shot[] = [];
-const groupCache = new WeakMap<readonly Shot[], Map<string, Shot[]>>();
+const groupByMedication = memoizeByArray((shots: readonly Shot[]) =>
+  groupByKey(shots, (shot) => shot.medicationId),
+);
+const groupByDoseDate = memoizeByArray((shots: readonly Shot[]) =>
+  groupByKey(shots, (shot) => shot.countsFor),
+);
 
 /** One medication's shots, oldest first. The result is stable while `shots` is. */
 export function getMedicationShots(shots: readonly Shot[], medicationId: string): readonly Shot[] {
-  let groups = groupCache.get(shots);
-  if (!groups) {
-    groups = groupByKey(shots, (shot) => shot.medicationId);
-    groupCache.set(shots, groups);
-  }
-  return groups.get(medicationId) ?? NO_SHOTS;
+  return groupByMedication(shots).get(medicationId) ?? NO_SHOTS;
 }
 
 /** The fields of a shot that the schedule depends on. */
@@ -26,13 +26,17 @@ export function findLastTakenShot(shots: readonly Shot[]): Shot | undefined {
   return shots.findLast(isTaken);
 }
 
+export function getSettlingShots(shots: readonly Shot[], doseDate: LocalDate): readonly Shot[] {
+  return groupByDoseDate(shots).get(doseDate) ?? NO_SHOTS;
+}
+
 /** The record that settles `doseDate`. If an import left both a shot and a skip, the shot. */
 export function findSettlingShot(
   shots: readonly Shot[],
   doseDate: LocalDate | null,
 ): Shot | undefined {
   if (doseDate === null) return undefined;
-  const settlingShots = shots.filter((shot) => shot.countsFor === doseDate);
+  const settlingShots = getSettlingShots(shots, doseDate);
   return settlingShots.find(isTaken) ?? settlingShots[0];
 }
 
@@ -64,6 +68,6 @@ export function getHistoryInstant(shot: ShotTiming): Instant {
   return isTaken(shot) || shot.countsFor === null ? shot.takenAt : getNoon(shot.countsFor);
 }
 
-export function sortForHistory(shots: readonly Shot[]): Shot[] {
-  return [...shots].sort((left, right) => getHistoryInstant(left) - getHistoryInstant(right));
-}
+export const sortForHistory = memoizeByArray((shots: readonly Shot[]): readonly Shot[] =>
+  [...shots].sort((left, right) => getHistoryInstant(left) - getHistoryInstant(right)),
+);

@@ -26,7 +26,8 @@ function deriveCountsFor(
     .map((date) => settlingShots.get(date))
     .filter(isPresent)
     .filter((settlingShot) => settlingShot.takenAt <= shot.takenAt)
-    .concat(latestShots);
+    .concat(latestShots)
+    .sort((left, right) => left.takenAt - right.takenAt);
   const doseDate = attributeShot(medication, history, shot.takenAt);
   const settledBy = settlingShots.get(doseDate);
   if (isTaken(shot)) return settledBy && isTaken(settledBy) ? null : doseDate;

@@ -3,7 +3,13 @@ import type { DiaryChange } from '../change';
 import { isAcceptedDose, type Dose } from '../dose';
 import type { Diary, InjectionSite, Settings, Shot, ShotSource } from '../model';
 import { isScheduledDate } from '../schedule/dueDates';
-import { findSettlingShot, getMedicationShots, isDoseTaken, isTaken } from '../shots';
+import {
+  findSettlingShot,
+  getMedicationShots,
+  getSettlingShots,
+  isDoseTaken,
+  isTaken,
+} from '../shots';
 import { DEFAULT_SITE } from '../sites';
 import { canUseFeature, findFreeMedication } from '../tiers';
 import { CommandError, type Command, type CommandContext } from './command';
@@ -15,7 +21,7 @@ import {
   requireRecord,
   requireWritableMedication,
 } from './guards';
-import { findEditedRecord, updateRecords, upsertRecord } from './records';
+import { updateRecords, upsertRecord } from './records';
 
 export interface ShotInput {
   /** The taken shot to edit. Absent for a new shot. */
@@ -42,7 +48,8 @@ export function saveShot(input: ShotInput, source: ShotSource = 'phone'): Comman
     const { takenAt, countsFor, dose } = input;
     const medication = requireWritableMedication(context, input.medicationId);
     const shots = getMedicationShots(context.diary.shots, medication.id);
-    const existing = findEditedRecord(shots.filter(isTaken), input.id);
+    const existing =
+      input.id === undefined ? undefined : requireRecord(shots.filter(isTaken), input.id);
 
     if (takenAt !== existing?.takenAt) assertNotFuture('takenAt', takenAt, context.now);
     assertValid(isAcceptedDose(dose), 'dose', dose);
@@ -68,9 +75,7 @@ export function saveShot(input: ShotInput, source: ShotSource = 'phone'): Comman
       note: normalizeNote(input.note),
       source: existing?.source ?? source,
     });
-    const replacedSkips = shots.filter(
-      (shot) => settlesNewDose && !isTaken(shot) && shot.countsFor === countsFor,
-    );
+    const replacedSkips = settlesNewDose ? getSettlingShots(shots, countsFor) : [];
     return {
       shots: { added, removed: [...removed, ...replacedSkips] },
       medications: input.updatesScheduledDose

@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '../arrays';
 import {
   addCalendarDays,
   countDaysBetween,
@@ -30,12 +31,12 @@ export function attributeShot(
   takenAt: Instant,
 ): LocalDate | null {
   // A shot entered twice must not settle the following dose.
-  const sameEvent = shots.findLast(
-    (shot) =>
-      isTaken(shot) &&
-      shot.countsFor !== null &&
-      Math.abs(shot.takenAt - takenAt) < SAME_EVENT_WINDOW_MS,
-  );
+  const sameEvent = shots
+    .slice(
+      findPartitionIndex(shots, (shot) => shot.takenAt <= takenAt - SAME_EVENT_WINDOW_MS),
+      findPartitionIndex(shots, (shot) => shot.takenAt < takenAt + SAME_EVENT_WINDOW_MS),
+    )
+    .findLast((shot) => isTaken(shot) && isSettling(shot));
   if (sameEvent) return sameEvent.countsFor;
 
   switch (medication.frequency) {

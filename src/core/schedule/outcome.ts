@@ -14,11 +14,14 @@ export interface ShotDraft {
   readonly attribution: AttributionChoice;
 }
 
-export interface ShotOutcome {
+export interface ShotAttribution {
   readonly countsFor: LocalDate | null;
   /** The dose that the shot would have settled, had another shot not taken it. */
   readonly alreadyTakenDate: LocalDate | null;
   readonly replacesSkip: boolean;
+}
+
+export interface ShotOutcome extends ShotAttribution {
   readonly nextDueDate: LocalDate;
 }
 
@@ -63,6 +66,30 @@ function getRequestedDate(
     : attributeShot(medication, otherShots, takenAt);
 }
 
+export function getOtherShots(shots: readonly Shot[], { existing }: ShotDraft): readonly Shot[] {
+  return existing ? shots.filter(({ id }) => id !== existing.id) : shots;
+}
+
+/** The dose that saving `draft` would settle. */
+export function attributeDraft(
+  medication: Medication,
+  shots: readonly Shot[],
+  draft: ShotDraft,
+): ShotAttribution {
+  const otherShots = getOtherShots(shots, draft);
+  const requestedDate = getRequestedDate(medication, otherShots, draft);
+  const settlingShot =
+    requestedDate === draft.existing?.countsFor
+      ? undefined
+      : findSettlingShot(otherShots, requestedDate);
+  const isAlreadyTaken = settlingShot?.status === 'taken';
+  return {
+    countsFor: isAlreadyTaken ? null : requestedDate,
+    alreadyTakenDate: isAlreadyTaken ? requestedDate : null,
+    replacesSkip: settlingShot?.status === 'skipped',
+  };
+}
+
 /** What saving `draft` would do to the schedule. */
 export function previewShotOutcome(
   medication: Medication,
@@ -70,19 +97,16 @@ export function previewShotOutcome(
   draft: ShotDraft,
 ): ShotOutcome {
   const { existing, takenAt } = draft;
-  const otherShots = shots.filter(({ id }) => id !== existing?.id);
-  const requestedDate = getRequestedDate(medication, otherShots, draft);
-  const settlingShot =
-    requestedDate === existing?.countsFor ? undefined : findSettlingShot(otherShots, requestedDate);
-  const isAlreadyTaken = settlingShot?.status === 'taken';
-  const countsFor = isAlreadyTaken ? null : requestedDate;
-
+  const attribution = attributeDraft(medication, shots, draft);
   const takenOn = takenAt === existing?.takenAt ? existing.takenOn : toLocalDate(takenAt);
-  const draftShot = { status: 'taken', takenAt, takenOn, countsFor } as const;
+  const draftShot = {
+    status: 'taken',
+    takenAt,
+    takenOn,
+    countsFor: attribution.countsFor,
+  } as const;
   return {
-    countsFor,
-    alreadyTakenDate: isAlreadyTaken ? requestedDate : null,
-    replacesSkip: settlingShot?.status === 'skipped',
-    nextDueDate: getNextDueDate(medication, [...otherShots, draftShot]),
+    ...attribution,
+    nextDueDate: getNextDueDate(medication, [...getOtherShots(shots, draft), draftShot]),
   };
 }
