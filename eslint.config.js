@@ -84,6 +84,16 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: restrictImports(devImports),
   },
+  {
+    // The React Compiler silently skips a component or hook that breaks one of these.
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'react-hooks/hooks': 'error',
+      'react-hooks/todo': 'error',
+      'react-hooks/syntax': 'error',
+    },
+  },
   ...LAYERS.map(createLayerConfig),
   {
     files: ['src/core/decimal.ts', 'src/core/dose.ts'],

@@ -7,6 +7,7 @@ import { createDiaryRuntime } from '@/diary/runtime';
 import { logError } from '../native/logError';
 import { generateSampleLog } from './samples/generateSampleLog';
 import { SAMPLE_LOGS, type SampleName, type SampleSpec } from './samples/sampleLogs';
+import { waitForIdle, waitForPaint } from './standins/frames';
 import { loadPhoneStore } from './standins/loadPhoneStore';
 import { createStandIns } from './standins/standIns';
 
@@ -23,21 +24,13 @@ function loadHostServices(): typeof import('./browserServices') {
   return Platform.OS === 'web' ? require('./browserServices') : require('./phoneServices');
 }
 
-const IDLE_DELAY_MS = 100;
-
-/** A browser draws on the JavaScript thread, so this waits until the next frame has ended. */
-async function waitForIdle(): Promise<void> {
-  await new Promise(requestAnimationFrame);
-  await new Promise((resolve) => setTimeout(resolve, IDLE_DELAY_MS));
-}
-
 async function assembleDevApp() {
   const phone = await loadPhoneStore();
   const standIns = createStandIns(phone, createAsyncStorage(DATABASE_NAME), Date.now);
   const { DatePicker, device, files } = loadHostServices();
   const runtime = createDiaryRuntime({
     ...standIns,
-    clock: { ...standIns.clock, waitForIdle },
+    clock: { ...standIns.clock, waitForPaint, waitForIdle },
     device,
     files,
     createId: randomUUID,

@@ -5,7 +5,6 @@ import { MINUTE_MS } from '@/core/calendar';
 import type { Clock } from '@/services/clock';
 
 const RELOAD_TIMEOUT_MS = 5000;
-const IDLE_TIMEOUT_MS = 250;
 
 function onMinute(listener: () => void): () => void {
   let timeout: ReturnType<typeof setTimeout>;
@@ -20,10 +19,13 @@ function onMinute(listener: () => void): () => void {
   return () => clearTimeout(timeout);
 }
 
+/** Idle callbacks run in order, after React's pending renders. Unlike timers, they also run in the background. */
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestIdleCallback(() => resolve()));
+}
+
 function waitForIdle(): Promise<void> {
-  return new Promise((resolve) =>
-    requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS }),
-  );
+  return waitForPaint().then(waitForPaint);
 }
 
 export function createClock(): Clock {
@@ -41,5 +43,5 @@ export function createClock(): Clock {
     throw new Error(`the app did not reload for the change from ${launchTimeZone} to ${timeZone}`);
   }
 
-  return { getNow: () => Date.now(), onMinute, waitForIdle, syncTimeZone };
+  return { getNow: () => Date.now(), onMinute, waitForPaint, waitForIdle, syncTimeZone };
 }

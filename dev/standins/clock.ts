@@ -13,6 +13,7 @@ export function createClockStandIn(phone: PhoneStore, getSystemTime: () => Insta
   return {
     getNow,
     setNow: (instant) => phone.setState({ clockOffsetMs: instant - getSystemTime() }),
+    waitForPaint: () => Promise.resolve(),
     waitForIdle: () => Promise.resolve(),
     syncTimeZone: () => Promise.resolve(),
     onMinute(listener) {

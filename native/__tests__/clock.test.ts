@@ -58,3 +58,12 @@ test('a reload that Android refuses in a headless task is tried again later', as
   await expect(clock.syncTimeZone()).rejects.toThrow('no current activity');
   await expect(clock.syncTimeZone()).rejects.toThrow('no current activity');
 });
+
+test('waitForPaint resolves before an earlier waitForIdle', async () => {
+  globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+  const resolvedCalls = [];
+  void clock.waitForIdle().then(() => resolvedCalls.push('waitForIdle'));
+  void clock.waitForPaint().then(() => resolvedCalls.push('waitForPaint'));
+  await jest.runAllTimersAsync();
+  expect(resolvedCalls).toEqual(['waitForPaint', 'waitForIdle']);
+});

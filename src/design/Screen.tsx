@@ -42,13 +42,22 @@ interface ScreenProps extends ScreenHeaderProps {
   readonly children: ReactNode;
 }
 
-export function Screen({ logo, footer, children, ...headerProps }: ScreenProps) {
+export function Screen({
+  title,
+  overline,
+  subtitle,
+  exit,
+  hasGradient,
+  logo,
+  footer,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const scrollProps = useScrollToFocusedInput();
-  const reachesBottomEdge = headerProps.exit !== undefined && !footer;
+  const reachesBottomEdge = exit !== undefined && !footer;
   return (
-    <ScreenFrame hasGradient={headerProps.hasGradient}>
+    <ScreenFrame hasGradient={hasGradient}>
       <ScrollView
         {...scrollProps}
         keyboardShouldPersistTaps="handled"
@@ -58,10 +67,16 @@ export function Screen({ logo, footer, children, ...headerProps }: ScreenProps) 
           reachesBottomEdge && { paddingBottom: bottom + spacing.xl },
         ]}
       >
-        <View style={[styles.header, headerProps.hasGradient && styles.headerColor]}>
-          {headerProps.hasGradient && <HeaderGradient />}
+        <View style={[styles.header, hasGradient && styles.headerColor]}>
+          {hasGradient && <HeaderGradient />}
           {logo}
-          <ScreenHeader {...headerProps} />
+          <ScreenHeader
+            title={title}
+            overline={overline}
+            subtitle={subtitle}
+            exit={exit}
+            hasGradient={hasGradient}
+          />
         </View>
         {children}
       </ScrollView>

@@ -14,7 +14,7 @@ const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar's raised button and a form's Save button. */
 const BOTTOM_OFFSET = 92;
 
-interface Toast {
+export interface Toast {
   readonly message: string;
   readonly isFailure?: boolean;
   readonly action?: { readonly label: string; readonly onPress: () => void };

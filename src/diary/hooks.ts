@@ -1,6 +1,12 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import { toLocalDate, type Instant, type LocalDate } from '@/core/calendar';
+import {
+  MINUTE_MS,
+  toEpochMinute,
+  toLocalDate,
+  type Instant,
+  type LocalDate,
+} from '@/core/calendar';
 import type { Diary, Route } from '@/core/model';
 import { canUseFeature, type PlusFeature } from '@/core/tiers';
 import { getWeightUnit, type WeightUnit } from '@/core/weight';
@@ -35,6 +41,11 @@ export function useDiaryField<Key extends keyof Diary>(key: Key): Diary[Key] {
 
 export function useNow(): Instant {
   return useDiaryState((state) => state.now);
+}
+
+/** The start of the current minute. Unlike `useNow`, it does not change with each save. */
+export function useCurrentMinute(): Instant {
+  return useDiaryState((state) => toEpochMinute(state.now) * MINUTE_MS);
 }
 
 export function useToday(): LocalDate {

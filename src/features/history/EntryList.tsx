@@ -89,7 +89,7 @@ export function EntryList<Entry extends { id: string }>({
         }
         keyExtractor={({ type, record }) => `${type}/${record.id}`}
         initialNumToRender={6}
-        windowSize={7}
+        windowSize={5}
         onEndReached={
           recordCount < records.length ? () => setRecordCount(recordCount * 2) : undefined
         }

@@ -6,7 +6,7 @@ import {
 } from '@/core/schedule/status';
 import { getRingColors, Ring } from '@/design/Ring';
 import { useFontScale, useTheme } from '@/design/theme';
-import { useNow } from '@/diary/hooks';
+import { useCurrentMinute } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 
 function getRingText(
@@ -23,7 +23,7 @@ function getRingText(
 }
 
 export function CountdownRing({ medication, status }: MedicationStatus) {
-  const now = useNow();
+  const now = useCurrentMinute();
   const { colors } = useTheme();
   const fontScale = useFontScale();
   return (

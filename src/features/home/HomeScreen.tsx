@@ -2,7 +2,14 @@ import { getActiveStatuses } from '@/core/schedule/status';
 import { isMaintaining } from '@/core/tiers';
 import { Cell, Row } from '@/design/layout';
 import { Screen } from '@/design/Screen';
-import { useDiaryField, useFormatter, useNow } from '@/diary/hooks';
+import {
+  useCurrentMinute,
+  useDiaryField,
+  useDiaryState,
+  useFormatter,
+  useToday,
+} from '@/diary/hooks';
+import type { DiaryState } from '@/diary/state';
 import { strings } from '@/i18n/strings';
 import { usePreloadedHistory } from '../history/historyTabs';
 import { NoMedicationState } from '../medications/NoMedicationState';
@@ -16,34 +23,37 @@ import { RunningTotals } from './RunningTotals';
 import { SideEffectsTile, WeightTile } from './summaryTiles';
 import { SyncFailureBanners } from './SyncFailureBanners';
 
-export function HomeScreen() {
-  usePreloadedHistory();
-  const now = useNow();
-  const formatter = useFormatter();
-  const settings = useDiaryField('settings');
-  const medications = useDiaryField('medications');
-  const shots = useDiaryField('shots');
-  const countdowns = getActiveStatuses({ medications, shots }, now);
-
-  const dueToday = countdowns.filter(
+function selectTitle({ diary, now }: DiaryState): string {
+  if (isMaintaining(diary.settings, now)) return strings.home.maintainingTitle;
+  const dueToday = getActiveStatuses(diary, now).filter(
     ({ medication, status }) =>
       medication.intervalDays > 1 && (status.phase === 'shotDay' || status.phase === 'due'),
   );
-  const route = dueToday.some(({ medication }) => medication.route === 'injection')
-    ? 'injection'
-    : 'oral';
-  const title = dueToday.length > 0 ? strings.terms.shotDay[route] : strings.home.title;
+  if (dueToday.length === 0) return strings.home.title;
+  const hasInjection = dueToday.some(({ medication }) => medication.route === 'injection');
+  return strings.terms.shotDay[hasInjection ? 'injection' : 'oral'];
+}
+
+function Countdowns() {
+  const medications = useDiaryField('medications');
+  const shots = useDiaryField('shots');
+  const countdowns = getActiveStatuses({ medications, shots }, useCurrentMinute());
+  if (countdowns.length === 0) return <NoMedicationState />;
+  return countdowns.map((countdown) => (
+    <CountdownCard key={countdown.medication.id} {...countdown} />
+  ));
+}
+
+export function HomeScreen() {
+  usePreloadedHistory();
+  const today = useToday();
+  const formatter = useFormatter();
+  const title = useDiaryState(selectTitle);
+  const { nutritionEnabled } = useDiaryField('settings');
 
   return (
-    <Screen
-      hasGradient
-      overline={formatter.formatInstant(now, 'longDay')}
-      title={isMaintaining(settings, now) ? strings.home.maintainingTitle : title}
-    >
-      {countdowns.length === 0 && <NoMedicationState />}
-      {countdowns.map((countdown) => (
-        <CountdownCard key={countdown.medication.id} {...countdown} />
-      ))}
+    <Screen hasGradient overline={formatter.formatLocalDate(today, 'longDay')} title={title}>
+      <Countdowns />
       <ReminderBanner />
       <SyncFailureBanners />
       <RejectedWatchActions />
@@ -57,7 +67,7 @@ export function HomeScreen() {
         </Cell>
       </Row>
       <WeightBandCard />
-      {settings.nutritionEnabled && <NutritionTodayCard />}
+      {nutritionEnabled && <NutritionTodayCard />}
       <RunningTotals />
     </Screen>
   );

@@ -3,14 +3,14 @@ import type { Medication } from '@/core/model';
 import { getNextDoseReminders, type ReminderRecord } from '@/core/reminderPlan';
 import { IconCaption } from '@/design/Figure';
 import { BellIcon, BellOffIcon } from '@/design/icons';
-import { useDiary, useFormatter, useNow } from '@/diary/hooks';
+import { useDiary, useFormatter, useCurrentMinute } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 
 const text = strings.reminders;
 
 export function PendingReminders({ medication }: { medication: Medication }) {
   const formatter = useFormatter();
-  const now = useNow();
+  const now = useCurrentMinute();
   const reminders = getNextDoseReminders(useDiary(), medication, now);
 
   function describeReminder({ fireAt, snoozeCount }: ReminderRecord): string {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { Banner } from '@/design/Banner';
 import { Button } from '@/design/Button';
-import { TrashIcon } from '@/design/icons';
+import { CheckIcon, TrashIcon } from '@/design/icons';
 import { Screen } from '@/design/Screen';
 import { strings } from '@/i18n/strings';
 import type { DeleteRequest } from './useActions';
@@ -36,12 +37,18 @@ export function FormScreen({ title, form, deleteRequest, children }: FormScreenP
 }
 
 export function SubmitButton({ form, label }: { form: FormActions; label: string }) {
+  const isSaved = useStore(form.saveStatus, (status) => status.isSaved);
+  const errorMessage = useStore(form.saveStatus, (status) => status.errorMessage);
   return (
     <>
-      {form.saveError !== undefined && (
-        <Banner tone="danger" title={strings.errors.notSavedTitle} message={form.saveError} />
+      {errorMessage !== undefined && (
+        <Banner tone="danger" title={strings.errors.notSavedTitle} message={errorMessage} />
       )}
-      <Button label={label} onPress={form.submitForm} />
+      <Button
+        icon={isSaved ? CheckIcon : undefined}
+        label={isSaved ? strings.common.saved : label}
+        onPress={form.submitForm}
+      />
     </>
   );
 }

@@ -7,7 +7,13 @@ import { Card } from '@/design/Card';
 import { useDialog } from '@/design/Dialog';
 import { LinkIcon } from '@/design/icons';
 import { ListRow } from '@/design/ListRow';
-import { useDiaryField, useFormatter, useMainRoute, useNow, useToday } from '@/diary/hooks';
+import {
+  useDiaryField,
+  useFormatter,
+  useMainRoute,
+  useCurrentMinute,
+  useToday,
+} from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 import { DateTimeField, type EntryTimeProps } from './dateFields';
@@ -32,7 +38,7 @@ function getPrecedingShots(shots: readonly Shot[], instant: Instant): Shot[] {
 /** The time, linked shot and note that side effects and metric entries share. */
 export function ObservationFields({ time, shotId, note }: ObservationFieldsProps) {
   const formatter = useFormatter();
-  const now = useNow();
+  const now = useCurrentMinute();
   const today = useToday();
   const mainRoute = useMainRoute();
   const showDialog = useDialog();

@@ -13,7 +13,7 @@ import {
 } from '@/core/calendar';
 import { PickerField } from '@/design/fields';
 import { CalendarIcon, ClockIcon } from '@/design/icons';
-import { useFormatter, useNow, useToday } from '@/diary/hooks';
+import { useFormatter, useCurrentMinute, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import type { DatePicker, DatePickerProps } from '@/services/datePicker';
 import type { FieldProps } from './useEntryForm';
@@ -84,7 +84,7 @@ function InstantField({
 
 /** The time of an entry. Null follows the clock, so that a form left open does not backdate its entry. */
 export function DateTimeField(field: EntryTimeProps) {
-  const now = useNow();
+  const now = useCurrentMinute();
   const value = field.value ?? now;
   const today = useToday();
   const text = useFormatter().formatRelativeDateTime(value, today);

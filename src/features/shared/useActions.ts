@@ -2,7 +2,7 @@ import { getChangedCollections, isEmptyChange } from '@/core/change';
 import { CommandError, type Command } from '@/core/commands/command';
 import { undoChange } from '@/core/commands/undo';
 import { useDialog } from '@/design/Dialog';
-import { showToast } from '@/design/Toast';
+import { showToast, type Toast } from '@/design/Toast';
 import { useRuntime } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { describeError } from './describeError';
@@ -40,22 +40,23 @@ export function useActions() {
     );
   }
 
+  /** Resolves, once the change is on disk, to the toast that confirms it, if it has one. */
   async function saveCommand({
     command,
     confirmation,
     canUndo = true,
-  }: CommandRequest): Promise<void> {
+  }: CommandRequest): Promise<Toast | undefined> {
     const { change, diary } = await executeCommand(command);
-    if (confirmation === undefined || isEmptyChange(change)) return;
+    if (confirmation === undefined || isEmptyChange(change)) return undefined;
     services.device.playSaveHaptic().catch(services.logError);
     const undoAction = {
       label: strings.common.undo,
       onPress: () => void runUndo(undoChange(change, diary)),
     };
-    showToast({
+    return {
       message: confirmation,
       action: canUndo && getChangedCollections(change).length > 0 ? undoAction : undefined,
-    });
+    };
   }
 
   /** Resolves to false, after an error dialog, if `action` rejects. */
@@ -77,7 +78,10 @@ export function useActions() {
   }
 
   function runCommand(request: CommandRequest): Promise<boolean> {
-    return runAction(() => saveCommand(request), strings.errors.notSavedTitle);
+    return runAction(async () => {
+      const toast = await saveCommand(request);
+      if (toast) showToast(toast);
+    }, strings.errors.notSavedTitle);
   }
 
   async function confirmAndDelete({

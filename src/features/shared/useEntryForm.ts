@@ -11,8 +11,10 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand';
 import { useDialog } from '@/design/Dialog';
 import { closeScreen } from '@/design/ScreenHeader';
+import { showToast } from '@/design/Toast';
 import { useRuntime } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { useActions, type CommandRequest, type DeleteRequest } from './useActions';
@@ -29,8 +31,15 @@ interface EntryFormOptions<Values extends FieldValues, Parsed> {
   readonly onSaved?: () => void | Promise<void>;
 }
 
+interface SaveStatus {
+  /** True from the write until the form has closed. */
+  readonly isSaved: boolean;
+  readonly errorMessage: string | undefined;
+}
+
 export interface FormActions {
-  readonly saveError: string | undefined;
+  /** A store, so that a change renders only the Save button. */
+  readonly saveStatus: StoreApi<SaveStatus>;
   submitForm(): Promise<void>;
   deleteEntry(request: DeleteRequest): Promise<void>;
 }
@@ -46,11 +55,13 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
   buildRequest,
   onSaved = closeScreen,
 }: EntryFormOptions<Values, Parsed>): EntryForm<Values> {
-  const { store } = useRuntime();
+  const { store, services } = useRuntime();
   const navigation = useNavigation();
   const showDialog = useDialog();
   const { saveCommand, reportError, confirmAndDelete } = useActions();
-  const [saveError, setSaveError] = useState<string>();
+  const [saveStatus] = useState(() =>
+    createStore<SaveStatus>(() => ({ isSaved: false, errorMessage: undefined })),
+  );
   const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
   const {
     control,
@@ -90,17 +101,23 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
   async function saveParsedValues(parsed: Parsed): Promise<void> {
     const request = await buildRequest(parsed, getValues());
     if (!request) return;
-    await saveCommand(request);
+    const toast = await saveCommand(request);
     phase.current = 'finished';
+    if (toast) {
+      // Closing takes longer than saving, so the button confirms first.
+      saveStatus.setState({ isSaved: true });
+      await services.clock.waitForPaint();
+    }
     await onSaved();
+    if (toast) showToast(toast);
   }
 
   async function submitForm(): Promise<void> {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
-    setSaveError(undefined);
+    saveStatus.setState({ errorMessage: undefined });
     await handleSubmit(saveParsedValues)().catch((error: unknown) =>
-      setSaveError(reportError(error)),
+      saveStatus.setState({ errorMessage: reportError(error) }),
     );
     if (phase.current === 'saving') phase.current = 'editing';
   }
@@ -111,7 +128,12 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
     closeScreen();
   }
 
-  return { control: control as EntryForm<Values>['control'], saveError, submitForm, deleteEntry };
+  return {
+    control: control as EntryForm<Values>['control'],
+    saveStatus,
+    submitForm,
+    deleteEntry,
+  };
 }
 
 /** The props that every field component takes. */

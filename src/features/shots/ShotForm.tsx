@@ -8,7 +8,7 @@ import { ChipGroup } from '@/design/Chips';
 import { FieldError, TextField } from '@/design/fields';
 import { Cell, Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
-import { useFormatter, useNow } from '@/diary/hooks';
+import { useCurrentMinute, useFormatter } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { DateTimeField } from '../shared/dateFields';
 import { FormScreen } from '../shared/FormScreen';
@@ -30,8 +30,8 @@ export function ShotForm({
   initialMedication: Medication;
   shot: Shot | undefined;
 }) {
-  const { diary } = useInitialState();
-  const now = useNow();
+  const { diary, now: openedAt } = useInitialState();
+  const now = Math.max(openedAt, useCurrentMinute());
   const formatter = useFormatter();
   const describeShot = useShotEntry();
   const form = useShotForm(initialMedication, shot);

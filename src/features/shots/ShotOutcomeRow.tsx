@@ -1,6 +1,7 @@
 import type { Medication, Shot } from '@/core/model';
 import { getAttributionChoices } from '@/core/schedule/attribution';
 import {
+  getOtherShots,
   previewShotOutcome,
   type AttributionChoice,
   type ShotDraft,
@@ -11,7 +12,7 @@ import { useDialog } from '@/design/Dialog';
 import { CalendarCheckIcon } from '@/design/icons';
 import { ListRow } from '@/design/ListRow';
 import { Text } from '@/design/Text';
-import { useFormatter, useNow, useToday } from '@/diary/hooks';
+import { useCurrentMinute, useFormatter, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 
@@ -27,7 +28,7 @@ interface ShotOutcomeRowProps {
 export function ShotOutcomeRow({ medication, shots, draft, onChange }: ShotOutcomeRowProps) {
   const { formatDay, formatDateTime } = useFormatter();
   const showDialog = useDialog();
-  const now = useNow();
+  const now = useCurrentMinute();
   const today = useToday();
   const outcome = previewShotOutcome(medication, shots, draft);
 
@@ -52,9 +53,8 @@ export function ShotOutcomeRow({ medication, shots, draft, onChange }: ShotOutco
   }
 
   async function chooseAttribution() {
-    const otherShots = shots.filter(({ id }) => id !== draft.existing?.id);
     const dates = new Set([
-      ...getAttributionChoices(medication, otherShots, draft.takenAt),
+      ...getAttributionChoices(medication, getOtherShots(shots, draft), draft.takenAt),
       outcome.countsFor ?? 'none',
       'none',
     ]);

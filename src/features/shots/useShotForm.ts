@@ -4,7 +4,7 @@ import { requireRecord } from '@/core/commands/guards';
 import { saveShot } from '@/core/commands/shots';
 import { formatDoseAmount, isSameAmount, type Dose } from '@/core/dose';
 import type { InjectionSite, Medication, Shot } from '@/core/model';
-import { previewShotOutcome, type AttributionChoice } from '@/core/schedule/outcome';
+import { attributeDraft, type AttributionChoice } from '@/core/schedule/outcome';
 import { getMedicationShots, isTaken } from '@/core/shots';
 import { DEFAULT_SITE, getSiteUsage } from '@/core/sites';
 import { useDialog } from '@/design/Dialog';
@@ -30,7 +30,8 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
   const initial = useInitialState();
   const formatter = useFormatter();
   const showDialog = useDialog();
-  const defaultSite = useCanUseFeature('injectionSites')
+  const canRotateSites = useCanUseFeature('injectionSites');
+  const defaultSite = canRotateSites
     ? getSiteUsage(initial.diary.shots).leastRecentSite
     : DEFAULT_SITE;
 
@@ -41,9 +42,8 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
     dose: Dose,
     takenAt: Instant,
   ) {
-    const isNewest = !shots.some(
-      (shot) => shot.id !== existing?.id && isTaken(shot) && shot.takenAt > takenAt,
-    );
+    const lastShot = shots.findLast((shot) => shot.id !== existing?.id && isTaken(shot));
+    const isNewest = lastShot === undefined || lastShot.takenAt <= takenAt;
     const wasAsked = existing !== undefined && isSameAmount(existing.dose, dose);
     if (!medication.active || !isNewest || wasAsked || isSameAmount(dose, medication.dose))
       return false;
@@ -56,7 +56,7 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
       title: text.newDoseTitle(newDose),
       message: text.newDoseMessage(scheduledDose),
       buttons: [
-        { value: true, label: text.useNewDose(newDose), variant: 'tinted' },
+        { value: true, label: text.adoptNewDose(newDose), variant: 'tinted' },
         { value: false, label: text.keepScheduledDose(medication.route), variant: 'tinted' },
       ],
     });
@@ -71,13 +71,13 @@ export function useShotForm(initialMedication: Medication, existing: Shot | unde
     const shots = getMedicationShots(diary.shots, medicationId);
 
     // The displayed dose is checked again, because Take or the watch may have settled it meanwhile.
-    const displayed = previewShotOutcome(
+    const displayed = attributeDraft(
       medication,
       getMedicationShots(initial.diary.shots, medicationId),
       { existing, takenAt, attribution },
     );
     const displayedDose = displayed.countsFor ?? displayed.alreadyTakenDate ?? 'none';
-    const { countsFor, alreadyTakenDate } = previewShotOutcome(medication, shots, {
+    const { countsFor, alreadyTakenDate } = attributeDraft(medication, shots, {
       existing,
       takenAt,
       attribution: displayedDose,

@@ -6,6 +6,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   noValue: '—',
   save: 'Save',
+  saved: 'Saved',
   cancel: 'Cancel',
   close: 'Close',
   back: 'Back',

@@ -23,7 +23,7 @@ export const shots = {
   newDoseTitle: (dose: string) => `Use ${dose} from now on?`,
   newDoseMessage: (scheduledDose: string) =>
     `Your schedule says ${scheduledDose}, and that is what Take on a reminder records.`,
-  useNewDose: (dose: string) => `Use ${dose} from now on`,
+  adoptNewDose: (dose: string) => `Use ${dose} from now on`,
   keepScheduledDose: (route: Route) => `Only this ${shotNoun[route]}`,
   skipped: 'Skipped',
   skipNoun: 'skip',
