@@ -5,6 +5,7 @@ import { getMedicationShots } from '@/core/shots';
 import { getReadOnlyReason } from '@/core/tiers';
 import { Card, Divider } from '@/design/Card';
 import { ChipGroup } from '@/design/Chips';
+import { DeferredMount } from '@/design/DeferredMount';
 import { FieldError, TextField } from '@/design/fields';
 import { Cell, Row } from '@/design/layout';
 import { ListRow } from '@/design/ListRow';
@@ -106,16 +107,18 @@ export function ShotForm({
           onChange={attribution.onChange}
         />
       </Card>
-      {route === 'injection' && (
-        <SiteCard
-          {...site}
-          otherShots={
-            shot ? diary.shots.filter((other) => other.takenAt < shot.takenAt) : diary.shots
-          }
-          savedSite={shot?.site}
-        />
-      )}
-      <NoteField {...note} />
+      <DeferredMount>
+        {route === 'injection' && (
+          <SiteCard
+            {...site}
+            otherShots={
+              shot ? diary.shots.filter((other) => other.takenAt < shot.takenAt) : diary.shots
+            }
+            savedSite={shot?.site}
+          />
+        )}
+        <NoteField {...note} />
+      </DeferredMount>
     </FormScreen>
   );
 }
