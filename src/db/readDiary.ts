@@ -14,6 +14,14 @@ import {
   versionSchema,
 } from './storedSchema';
 
+/** Most of a long log. No dose or due date depends on them, so Home need not wait for their validation. */
+const BULK_COLLECTIONS: readonly CollectionName[] = [
+  'weights',
+  'sideEffects',
+  'metricEntries',
+  'nutrition',
+];
+
 type RawEntries = Record<string, string | null>;
 
 /** A diary and its layout in storage. Only a successful read yields one, and a write requires one. */
@@ -32,17 +40,23 @@ export async function readRawEntries(storage: KeyValueStorage): Promise<RawEntri
   }
 }
 
+function validateValue<Output>(
+  key: string,
+  value: unknown,
+  schema: v.GenericSchema<unknown, Output>,
+): Output {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (result.success) return result.output;
+  const path = v.getDotPath(result.issues[0]) ?? 'root';
+  throw new StorageReadError('damaged', `stored key "${key}" is invalid at ${path}`);
+}
+
 function parseEntry<Output>(
   entries: RawEntries,
   key: string,
   schema: v.GenericSchema<unknown, Output>,
 ): Output {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), entries[key], {
-    abortEarly: true,
-  });
-  if (result.success) return result.output;
-  const path = v.getDotPath(result.issues[0]) ?? 'root';
-  throw new StorageReadError('damaged', `stored key "${key}" is invalid at ${path}`);
+  return validateValue(key, entries[key], v.pipe(v.string(), v.parseJson(), schema));
 }
 
 function parseChunks<Name extends CollectionName>(
@@ -52,7 +66,8 @@ function parseChunks<Name extends CollectionName>(
 ) {
   if (chunkCount === undefined)
     throw new StorageReadError('damaged', `manifest has no chunk count for "${name}"`);
-  const recordSchema: v.GenericSchema<unknown, RecordByCollection[Name]> = RECORD_SCHEMAS[name];
+  const recordSchema: v.GenericSchema<unknown, RecordByCollection[Name]> =
+    BULK_COLLECTIONS.includes(name) ? v.nonNullable(v.any()) : RECORD_SCHEMAS[name];
   return Array.from({ length: chunkCount }, (_, index) => {
     const key = getChunkKey(name, index);
     return {
@@ -62,9 +77,17 @@ function parseChunks<Name extends CollectionName>(
   });
 }
 
-/** Only storage without any key is an empty diary. Anything missing or invalid throws `StorageReadError`. */
-export async function readDiary(storage: KeyValueStorage): Promise<StoredDiary> {
-  const entries = await readRawEntries(storage);
+function validateBulkRecords({ chunks }: StoredDiary): void {
+  for (const name of BULK_COLLECTIONS) {
+    chunks
+      .get(name)
+      ?.forEach(({ records }, index) =>
+        validateValue(getChunkKey(name, index), records, v.array(RECORD_SCHEMAS[name])),
+      );
+  }
+}
+
+function parseDiary(entries: RawEntries): StoredDiary {
   const chunks = new Map<CollectionName, Chunk[]>();
   if (Object.keys(entries).length === 0) return { diary: EMPTY_DIARY, chunks };
 
@@ -86,4 +109,18 @@ export async function readDiary(storage: KeyValueStorage): Promise<StoredDiary> 
   const settings = parseEntry(entries, SETTINGS_KEY, settingsSchema);
   const device = parseEntry(entries, DEVICE_KEY, deviceStateSchema);
   return { diary: { ...collections, settings, device }, chunks };
+}
+
+/**
+ * Only storage without any key is an empty diary. Anything missing or invalid throws `StorageReadError`.
+ * `displayDiary` is awaited before the records of `BULK_COLLECTIONS` are validated.
+ */
+export async function readDiary(
+  storage: KeyValueStorage,
+  displayDiary?: (diary: Diary) => Promise<void>,
+): Promise<StoredDiary> {
+  const stored = parseDiary(await readRawEntries(storage));
+  await displayDiary?.(stored.diary);
+  validateBulkRecords(stored);
+  return stored;
 }

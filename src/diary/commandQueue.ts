@@ -1,4 +1,5 @@
 import { isEmptyChange, type DiaryChange } from '@/core/change';
+import { EMPTY_DIARY } from '@/core/collections';
 import type { Command } from '@/core/commands/command';
 import type { Diary } from '@/core/model';
 import { StorageReadError } from '@/db/errors';
@@ -22,17 +23,23 @@ export function createCommandQueue(store: DiaryStore, { storage, clock, createId
   const enqueueTask = createSerialQueue();
   let stored: StoredDiary | null = null;
 
+  function displayDiary(diary: Diary): Promise<void> {
+    store.setState({ loadStatus: 'validating', diary, now: clock.getNow() });
+    return clock.waitForPaint();
+  }
+
   async function loadOnce(): Promise<StoredDiary> {
     if (stored) return stored;
     try {
-      stored = await readDiary(storage);
+      stored = await readDiary(storage, displayDiary);
     } catch (error) {
       store.setState({
         loadStatus: error instanceof StorageReadError ? error.failure : 'unreadable',
+        diary: EMPTY_DIARY,
       });
       throw error;
     }
-    store.setState({ loadStatus: 'ready', diary: stored.diary, now: clock.getNow() });
+    store.setState({ loadStatus: 'ready' });
     return stored;
   }
 

@@ -19,8 +19,9 @@ export type BackgroundTask =
   | 'timeZone';
 
 export interface DiaryState {
-  readonly loadStatus: 'loading' | 'ready' | ReadFailure;
-  /** Exactly what storage holds. Meaningful only while `loadStatus` is "ready". */
+  /** While "validating", the diary is displayed, but commands and syncs wait. */
+  readonly loadStatus: 'loading' | 'validating' | 'ready' | ReadFailure;
+  /** Exactly what storage holds. Meaningful only while `loadStatus` is "validating" or "ready". */
   readonly diary: Diary;
   /** Updated each minute and with each change. */
   readonly now: Instant;

@@ -46,6 +46,7 @@ test.each([
   ['missing settings', 'damaged', (app) => app.storedEntries.delete('settings')],
   ['a truncated chunk', 'damaged', replaceText('shots/0', /.{10}$/, '')],
   ['an impossible dose', 'damaged', replaceText('shots/0', '25000', '25000.5')],
+  ['a null record', 'damaged', replaceText('weights/0', '[', '[null,')],
   ['a field of the wrong type', 'damaged', replaceText('weights/0', '80.5', 'null')],
 ])(
   '%s is reported as %s, and overwrites neither storage nor the outputs',
@@ -74,4 +75,28 @@ test('a retry after a failed read loads the diary', async () => {
   app.phone.setState({ failsReads: false });
   await app.runtime.refreshInBackground();
   expect(app.state).toMatchObject({ loadStatus: 'ready', diary });
+});
+
+async function launchWithoutPaint(injectFault) {
+  const app = await launchWithSample();
+  injectFault(app);
+  app.startProcess();
+  jest.spyOn(app.services.clock, 'waitForPaint').mockReturnValue(new Promise(() => {}));
+  void app.runtime.refreshInForeground();
+  await app.waitUntilIdle();
+  return app;
+}
+
+test('an invalid dose is reported before the diary is displayed', async () => {
+  const app = await launchWithoutPaint(replaceText('shots/0', '25000', '25000.5'));
+  expect(app.state).toMatchObject({ loadStatus: 'damaged', diary: EMPTY_DIARY });
+});
+
+test('a command does not write while the displayed diary is still being validated', async () => {
+  const app = await launchWithoutPaint(replaceText('weights/0', '80.5', 'null'));
+  const expectedEntries = new Map(app.storedEntries);
+  void app.executeCommand(saveWeight({ kg: 80, measuredAt: app.now }));
+  await app.waitUntilIdle();
+  expect(app.state.loadStatus).toBe('validating');
+  expect(app.storedEntries).toEqual(expectedEntries);
 });

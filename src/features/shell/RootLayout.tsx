@@ -14,7 +14,9 @@ void preventAutoHideAsync();
 export function RootLayout() {
   const { services } = useRuntime();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const loadStatus = useDiaryState((state) => state.loadStatus);
+  const loadStatus = useDiaryState((state) =>
+    state.loadStatus === 'validating' ? 'ready' : state.loadStatus,
+  );
   // The system font is an acceptable fallback.
   const isReady = loadStatus !== 'loading' && (areFontsLoaded || fontError !== null);
   useAppLifecycle();
