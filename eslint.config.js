@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Directories of src/, top layer first. A layer imports only from the layers after it. */
@@ -70,6 +70,14 @@ module.exports = defineConfig([
   {
     rules: {
       ...restrictImports(),
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-empty': 'error',
       'no-restricted-globals': ['error', { name: 'parseFloat', message: decimalMessage }],
       'no-restricted-properties': ['error', ...missingInHermes, ...floatConversions, doseInternals],

@@ -1,14 +1,14 @@
-import { useState, type ComponentType } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ChipGroup } from '@/design/Chips';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
 import { RuntimeContext } from '@/diary/hooks';
+import { useState, type ComponentType } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import type { DevApp } from '../devApp';
 import { ClockSection } from './ClockSection';
-import { DevAppContext } from './panelParts';
 import { NotificationShade } from './NotificationShade';
+import { DevAppContext } from './panelParts';
 import { SystemSections } from './SystemSections';
 import { WatchSection } from './WatchSection';
 import { WidgetsSection } from './WidgetsSection';

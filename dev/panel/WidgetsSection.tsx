@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { selectDisplay } from '@/core/snapshot';
 import { Card } from '@/design/Card';
 import { Chip, ChipRow } from '@/design/Chips';
@@ -14,6 +12,8 @@ import {
   WidgetSummary,
 } from '@/features/widgets/HomeScreenWidgets';
 import { LockScreenWidgets } from '@/features/widgets/LockScreenWidgets';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AndroidWidgetPreview } from './AndroidWidgetPreview';
 import { OpenUriContext } from './AndroidWidgetView';
 import { openAppUrl, useDevApp, usePhoneState } from './panelParts';

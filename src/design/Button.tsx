@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
@@ -24,16 +25,25 @@ interface ButtonProps {
   readonly disabled?: boolean;
 }
 
-export function Button({
-  label,
+export function Button({ label, onPress, icon, variant, compact, disabled }: ButtonProps) {
+  return (
+    <ButtonFrame onPress={onPress} variant={variant} compact={compact} disabled={disabled}>
+      <ButtonContent label={label} icon={icon} variant={variant} compact={compact} />
+    </ButtonFrame>
+  );
+}
+
+type ButtonFrameProps = Omit<ButtonProps, 'label' | 'icon'> & { readonly children: ReactNode };
+
+export function ButtonFrame({
   onPress,
-  icon,
   variant = 'primary',
   compact,
   disabled,
-}: ButtonProps) {
+  children,
+}: ButtonFrameProps) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANTS[variant];
+  const { background } = VARIANTS[variant];
   return (
     <SpringPressable
       onPress={() => onPress()}
@@ -44,6 +54,17 @@ export function Button({
         background && { backgroundColor: colors[background] },
       ]}
     >
+      {children}
+    </SpringPressable>
+  );
+}
+
+type ButtonContentProps = Omit<ButtonProps, 'onPress' | 'disabled'>;
+
+export function ButtonContent({ label, icon, variant = 'primary', compact }: ButtonContentProps) {
+  const { foreground } = VARIANTS[variant];
+  return (
+    <>
       {icon && <Icon icon={icon} color={foreground} />}
       <Text
         variant="label"
@@ -53,7 +74,7 @@ export function Button({
       >
         {label}
       </Text>
-    </SpringPressable>
+    </>
   );
 }
 

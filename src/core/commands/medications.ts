@@ -1,16 +1,10 @@
-import { DAYS_PER_WEEK, isLocalDate, isTimeOfDay, type Instant, type LocalDate } from '../calendar';
+import { DAYS_PER_WEEK, isLocalDate, isTimeOfDay, type LocalDate } from '../calendar';
 import { findCatalogProduct } from '../catalog';
 import { isWithinLimits } from '../decimal';
 import { isAcceptedDose } from '../dose';
 import { INTERVAL_DAYS_LIMITS } from '../limits';
-import { LEAD_TIMES, type Medication, type Schedule, type Settings } from '../model';
-import {
-  alignToWeekday,
-  getDueAt,
-  getFirstDueDate,
-  getRestartDates,
-  hasDifferentDays,
-} from '../schedule/dueDates';
+import { LEAD_TIMES, type LeadTime, type Medication, type Schedule, type Settings } from '../model';
+import { getRestartDates } from '../schedule/dueDates';
 import { getMedicationShots } from '../shots';
 import { canActivateMedication, canUseFeature } from '../tiers';
 import { PlusRequiredError, type Command, type CommandContext } from './command';
@@ -22,6 +16,7 @@ import {
   requireWritableMedication,
 } from './guards';
 import { findEditedRecord, updateRecords, upsertRecord } from './records';
+import { getAddedOrigin, getEditedOrigin } from './scheduleOrigin';
 import { buildShotRemoval } from './shots';
 
 export type MedicationInput = Schedule &
@@ -113,8 +108,7 @@ export function addMedication(input: MedicationInput, replacedId?: string): Comm
       ...fields,
       id: resumed?.id ?? context.createId(),
       active: true,
-      firstDueDate: getFirstDueDate(fields, context.now),
-      rescheduledAt: resumed ? context.now : null,
+      ...getAddedOrigin(resumed, fields, context.now),
       createdAt: resumed?.createdAt ?? context.now,
     };
     const archived = updateRecords(replaced ? [replaced] : [], { active: false });
@@ -128,45 +122,6 @@ export function addMedication(input: MedicationInput, replacedId?: string): Comm
   };
 }
 
-type ScheduleOrigin = Pick<Medication, 'firstDueDate' | 'rescheduledAt'>;
-
-export function getEditedOrigin(
-  medication: Medication,
-  schedule: Schedule,
-  now: Instant,
-  restartDate?: LocalDate,
-): ScheduleOrigin {
-  if (hasDifferentDays(medication, schedule)) {
-    const isScheduled =
-      restartDate !== undefined &&
-      isLocalDate(restartDate) &&
-      restartDate >= schedule.startDate &&
-      alignToWeekday(schedule, restartDate) === restartDate;
-    assertValid(isScheduled, 'restartDate', restartDate);
-    return { firstDueDate: restartDate, rescheduledAt: now };
-  }
-
-  const { firstDueDate, rescheduledAt } = medication;
-  const movesStartDate = schedule.startDate !== medication.startDate;
-  if (movesStartDate && schedule.startDate > firstDueDate) {
-    return { firstDueDate: alignToWeekday(schedule, schedule.startDate), rescheduledAt: now };
-  }
-
-  // A first dose that is still ahead follows the edit, unless the user chose its date.
-  const followsStartDate = alignToWeekday(medication, medication.startDate) === firstDueDate;
-  const movesFirstDose =
-    (movesStartDate && followsStartDate) ||
-    (schedule.timeOfDay !== medication.timeOfDay && rescheduledAt === null);
-  if (movesFirstDose && getDueAt(medication, firstDueDate) > now) {
-    const earliestDate = getFirstDueDate(schedule, now);
-    return {
-      firstDueDate: earliestDate < firstDueDate ? earliestDate : firstDueDate,
-      rescheduledAt,
-    };
-  }
-  return { firstDueDate, rescheduledAt };
-}
-
 /** `restartDate` is required if the weekday or frequency changes. See `getRestartDates`. */
 export function updateMedication(
   id: string,
@@ -178,6 +133,20 @@ export function updateMedication(
     const fields = normalizeInput({ ...input, catalogId: medication.catalogId });
     const origin = getEditedOrigin(medication, fields, context.now, restartDate);
     return { medications: upsertRecord(medication, { ...medication, ...fields, ...origin }) };
+  };
+}
+
+export function toggleLeadTime(leadTimes: readonly LeadTime[], toggled: LeadTime): LeadTime[] {
+  return LEAD_TIMES.filter((leadTime) =>
+    leadTime === toggled ? !leadTimes.includes(leadTime) : leadTimes.includes(leadTime),
+  );
+}
+
+export function toggleReminder(id: string, leadTime: LeadTime): Command {
+  return (context) => {
+    const medication = requireWritableMedication(context, id);
+    const leadTimes = toggleLeadTime(medication.leadTimes, leadTime);
+    return { medications: updateRecords([medication], { leadTimes }) };
   };
 }
 

@@ -1,6 +1,5 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect } from 'react';
-import { useDiaryState, useRuntime } from '@/diary/hooks';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDiaryState } from '@/diary/hooks';
 
 const HISTORY_TABS = ['shots', 'weight', 'sideEffects', 'nutrition', 'metrics'] as const;
 export type HistoryTab = (typeof HISTORY_TABS)[number];
@@ -18,14 +17,4 @@ export function useHistoryTabs(): { tabs: HistoryTab[]; selectedTab: HistoryTab 
     (tab) => (tab !== 'nutrition' || hasNutrition) && (tab !== 'metrics' || hasMetrics),
   );
   return { tabs, selectedTab: tabs.find((tab) => tab === params.tab) ?? 'shots' };
-}
-
-/** For another tab's screen. Mounts History, the slowest tab to open, once the app is idle. */
-export function usePreloadedHistory(): void {
-  const { clock } = useRuntime().services;
-  const navigation = useNavigation<{ preload(name: string): void }>();
-  useEffect(
-    () => void clock.waitForIdle().then(() => navigation.preload('history')),
-    [clock, navigation],
-  );
 }

@@ -15,7 +15,8 @@ import { useCanUseFeature, useDiaryField, useFormatter, useToday } from '@/diary
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 import { MedicationBadges } from '../medications/MedicationBadges';
-import { ReadOnlyBanner, useReadOnlyReason } from '../medications/ReadOnlyBanner';
+import { ReadOnlyBanner } from '../medications/ReadOnlyBanner';
+import { useReadOnlyReason } from '../medications/useReadOnlyReason';
 import { PendingReminders } from '../reminders/PendingReminders';
 import { ROUTE_ICONS } from '../shared/routeIcons';
 import { useActions } from '../shared/useActions';

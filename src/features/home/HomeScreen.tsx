@@ -11,7 +11,7 @@ import {
 } from '@/diary/hooks';
 import type { DiaryState } from '@/diary/state';
 import { strings } from '@/i18n/strings';
-import { usePreloadedHistory } from '../history/historyTabs';
+import { usePreloadedHistory } from '../history/usePreloadedHistory';
 import { NoMedicationState } from '../medications/NoMedicationState';
 import { NutritionTodayCard } from '../nutrition/NutritionTodayCard';
 import { ReminderBanner } from '../reminders/ReminderBanner';

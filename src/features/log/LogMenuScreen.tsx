@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { GLASS_OF_WATER_ML } from '@/core/nutrition';
 import { ListCard, SectionHeading } from '@/design/Card';
 import {
   ActivityIcon,
@@ -12,10 +13,9 @@ import {
 import { ListRow } from '@/design/ListRow';
 import { Screen } from '@/design/Screen';
 import { useDiaryField, useFormatter, useToday } from '@/diary/hooks';
-import { GLASS_OF_WATER_ML } from '@/core/nutrition';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
-import { createGlassOfWaterRequest } from '../nutrition/DailyTotals';
+import { createGlassOfWaterRequest } from '../nutrition/createGlassOfWaterRequest';
 import { PlusBadge } from '../plus/PlusBadge';
 import { ROUTE_ICONS } from '../shared/routeIcons';
 import { useActions } from '../shared/useActions';

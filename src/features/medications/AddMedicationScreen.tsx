@@ -2,9 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { LocalDate } from '@/core/calendar';
 import { addMedication, findArchivedProduct } from '@/core/commands/medications';
+import { getAddedOrigin } from '@/core/commands/scheduleOrigin';
 import { updatePreferences } from '@/core/commands/settings';
 import type { Medication, Schedule } from '@/core/model';
-import { getDueAt, getFirstDueDate, getNextDueDate } from '@/core/schedule/dueDates';
+import { getDueAt, getNextDueDate } from '@/core/schedule/dueDates';
 import { getMedicationShots } from '@/core/shots';
 import { canActivateMedication } from '@/core/tiers';
 import { useDialog } from '@/design/Dialog';
@@ -81,11 +82,11 @@ function AddMedicationForm({
   const { medications, shots } = useInitialState().diary;
 
   function getFirstDate(schedule: Schedule): LocalDate {
-    const firstDueDate = getFirstDueDate(schedule, now);
     const resumed = findArchivedProduct(medications, defaultValues.catalogId);
-    if (!resumed) return firstDueDate;
+    const origin = getAddedOrigin(resumed, schedule, now);
+    if (!resumed) return origin.firstDueDate;
     return getNextDueDate(
-      { ...resumed, ...schedule, firstDueDate, rescheduledAt: now },
+      { ...resumed, ...schedule, ...origin },
       getMedicationShots(shots, resumed.id),
     );
   }

@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 import { countDaysBetween, toLocalDate, type LocalDate } from '@/core/calendar';
-import {
-  getEditedOrigin,
-  updateMedication,
-  type MedicationInput,
-} from '@/core/commands/medications';
+import { updateMedication, type MedicationInput } from '@/core/commands/medications';
+import { getEditedOrigin } from '@/core/commands/scheduleOrigin';
 import type { Medication, Schedule } from '@/core/model';
 import { getNextDueDate, getRestartDates, hasDifferentDays } from '@/core/schedule/dueDates';
 import { getDoseStatus } from '@/core/schedule/status';
@@ -19,7 +16,7 @@ import { RedirectHome } from '../shared/RedirectHome';
 import { useEntryForm } from '../shared/useEntryForm';
 import { MedicationFields } from './MedicationFields';
 import { createMedicationSchema, toMedicationValues } from './medicationValues';
-import { useReadOnlyReason } from './ReadOnlyBanner';
+import { useReadOnlyReason } from './useReadOnlyReason';
 
 const text = strings.medications;
 

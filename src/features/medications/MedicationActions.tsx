@@ -15,7 +15,7 @@ import { strings } from '@/i18n/strings';
 import { usePlusAction } from '../plus/usePlusAction';
 import { useActions } from '../shared/useActions';
 import { openSwitchMedication } from './openMedication';
-import { useReadOnlyReason } from './ReadOnlyBanner';
+import { useReadOnlyReason } from './useReadOnlyReason';
 
 const text = strings.medications;
 

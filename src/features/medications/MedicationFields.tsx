@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { findCatalogProduct } from '@/core/catalog';
+import { toggleLeadTime } from '@/core/commands/medications';
 import { DOSE_UNITS, type DoseUnit } from '@/core/dose';
 import { ROUTES, type Route, type Schedule } from '@/core/model';
 import { Card } from '@/design/Card';
@@ -12,7 +13,8 @@ import { ListRow } from '@/design/ListRow';
 import { strings } from '@/i18n/strings';
 import { LeadTimeChips } from '../reminders/LeadTimeChips';
 import { ROUTE_ICONS } from '../shared/routeIcons';
-import { useField, type EntryForm } from '../shared/useEntryForm';
+import type { EntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { toSchedule, type MedicationValues } from './medicationValues';
 import { ScheduleCard } from './ScheduleCard';
 
@@ -90,7 +92,10 @@ export function MedicationFields({
       </Card>
       <ScheduleCard form={form} />
       <Card title={strings.settings.reminders}>
-        <LeadTimeChips {...leadTimes} />
+        <LeadTimeChips
+          value={leadTimes.value}
+          onToggle={(leadTime) => leadTimes.onChange(toggleLeadTime(leadTimes.value, leadTime))}
+        />
         {schedule && (
           <IconCaption icon={CalendarCheckIcon}>
             {describeNextDose(schedule, route.value)}

@@ -1,18 +1,13 @@
 import { chooseFreeMedication } from '@/core/commands/medications';
 import type { Medication } from '@/core/model';
-import { getReadOnlyReason } from '@/core/tiers';
 import { Banner } from '@/design/Banner';
 import { LockIcon } from '@/design/icons';
-import { useDiaryState } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { openPaywall } from '../plus/usePlusAction';
 import { useActions } from '../shared/useActions';
+import { useReadOnlyReason } from './useReadOnlyReason';
 
 const text = strings.medications;
-
-export function useReadOnlyReason(medication: Medication) {
-  return useDiaryState(({ diary, now }) => getReadOnlyReason(diary, medication, now));
-}
 
 export function ReadOnlyBanner({ medication }: { medication: Medication }) {
   const { runCommand } = useActions();

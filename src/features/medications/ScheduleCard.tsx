@@ -7,7 +7,8 @@ import { Cell, Row } from '@/design/layout';
 import { useFormatter } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { DateField, TimeField } from '../shared/dateFields';
-import { useField, type EntryForm } from '../shared/useEntryForm';
+import type { EntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import type { MedicationValues } from './medicationValues';
 
 const text = strings.medications;

@@ -11,7 +11,8 @@ import { PlusGate } from '../plus/PlusGate';
 import { createTextSchema, nameSchema } from '../shared/fieldSchemas';
 import { FormScreen } from '../shared/FormScreen';
 import { RecordRoute } from '../shared/RecordRoute';
-import { useEntryForm, useField } from '../shared/useEntryForm';
+import { useEntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { useInitialState } from '../shared/useInitialState';
 import { createMetricDeleteRequest } from './createMetricDeleteRequest';
 

@@ -14,10 +14,11 @@ import { FormScreen } from '../shared/FormScreen';
 import { ObservationFields } from '../shared/ObservationFields';
 import { RecordRoute } from '../shared/RecordRoute';
 import { RedirectHome } from '../shared/RedirectHome';
-import { useEntryForm, useField } from '../shared/useEntryForm';
+import { useEntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { useInitialState } from '../shared/useInitialState';
 import { SeverityCard, severitySchema } from '../sideEffects/SeverityCard';
-import { MetricsReadOnlyBanner } from './MetricsScreen';
+import { MetricsReadOnlyBanner } from './MetricsReadOnlyBanner';
 import { useMetricEntry } from './useMetricEntry';
 
 const text = strings.metrics;

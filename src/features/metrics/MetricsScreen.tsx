@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
-import { Banner } from '@/design/Banner';
 import { Button, IconButton } from '@/design/Button';
 import { ListCard } from '@/design/Card';
 import { EmptyState } from '@/design/EmptyState';
-import { LockIcon, PlusIcon, SlidersHorizontalIcon, TrashIcon } from '@/design/icons';
+import { PlusIcon, SlidersHorizontalIcon, TrashIcon } from '@/design/icons';
 import { ListRow } from '@/design/ListRow';
 import { Screen } from '@/design/Screen';
 import { useCanUseFeature, useDiary } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { PlusGate } from '../plus/PlusGate';
-import { openPaywall } from '../plus/usePlusAction';
 import { useActions } from '../shared/useActions';
 import { createMetricDeleteRequest } from './createMetricDeleteRequest';
+import { MetricsReadOnlyBanner } from './MetricsReadOnlyBanner';
 
 const text = strings.metrics;
 
@@ -64,17 +63,5 @@ export function MetricsScreen() {
         )}
       </Screen>
     </PlusGate>
-  );
-}
-
-export function MetricsReadOnlyBanner() {
-  const actions = [{ label: strings.common.seePlus, onPress: () => openPaywall('customMetrics') }];
-  return (
-    <Banner
-      icon={LockIcon}
-      title={strings.medications.readOnly}
-      message={text.readOnlyMessage}
-      actions={actions}
-    />
   );
 }

@@ -1,25 +1,18 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '@/core/calendar';
-import { saveNutrition } from '@/core/commands/nutrition';
 import { NUTRIENTS } from '@/core/model';
-import { getDailyTotals, GLASS_OF_WATER_ML, mapNutrients } from '@/core/nutrition';
+import { getDailyTotals } from '@/core/nutrition';
 import { Button } from '@/design/Button';
 import { GlassWaterIcon } from '@/design/icons';
 import { Cell, Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { useDiaryField, useFormatter } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
-import { useActions, type CommandRequest } from '../shared/useActions';
+import { useActions } from '../shared/useActions';
+import { createGlassOfWaterRequest } from './createGlassOfWaterRequest';
 
 const text = strings.nutrition;
-
-export function createGlassOfWaterRequest(date: LocalDate): CommandRequest {
-  return {
-    command: saveNutrition({ ...mapNutrients(() => null), date, waterMl: GLASS_OF_WATER_ML }),
-    confirmation: text.waterSaved(GLASS_OF_WATER_ML),
-  };
-}
 
 /** The totals of `date`, with the buttons that add to them. */
 export function DailyTotals({ date }: { date: LocalDate }) {

@@ -15,7 +15,8 @@ import { createOptionalNumberSchema } from '../shared/fieldSchemas';
 import { FormScreen } from '../shared/FormScreen';
 import { RecordRoute } from '../shared/RecordRoute';
 import { RedirectHome } from '../shared/RedirectHome';
-import { useEntryForm, useField, type EntryForm } from '../shared/useEntryForm';
+import { useEntryForm, type EntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { useNutritionEntry } from './useNutritionEntry';
 
 const text = strings.nutrition;

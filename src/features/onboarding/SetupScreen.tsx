@@ -8,7 +8,7 @@ import { strings } from '@/i18n/strings';
 import { HealthSyncRow, NotificationsRow, NutritionRow } from '../settings/settingRows';
 import { UnitsAndHeightCard } from '../settings/UnitsAndHeightCard';
 import { useHeightForm } from '../settings/useHeightForm';
-import { SubmitButton } from '../shared/FormScreen';
+import { SubmitButton } from '../shared/SubmitButton';
 import { HealthBanner } from '../weight/HealthBanner';
 
 const text = strings.onboarding;

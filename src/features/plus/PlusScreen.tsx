@@ -8,7 +8,7 @@ import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 import { LegalLinks } from '../legal/LegalLinks';
 import { BenefitsCard, Paywall } from './Paywall';
-import { usePlusStatus } from './PlusStatusCard';
+import { usePlusStatus } from './usePlusStatus';
 
 /** With a `feature` parameter it closes once Plus is active, back to where the feature was tapped. */
 export function PlusScreen() {

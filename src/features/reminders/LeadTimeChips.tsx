@@ -1,15 +1,13 @@
 import { LEAD_TIMES, type LeadTime } from '@/core/model';
 import { Chip, ChipRow } from '@/design/Chips';
 import { strings } from '@/i18n/strings';
-import type { FieldProps } from '../shared/useEntryForm';
 
-export function LeadTimeChips({ value, onChange }: FieldProps<readonly LeadTime[]>) {
-  function toggleLeadTime(leadTime: LeadTime) {
-    onChange(
-      value.includes(leadTime) ? value.filter((other) => other !== leadTime) : [...value, leadTime],
-    );
-  }
+interface LeadTimeChipsProps {
+  readonly value: readonly LeadTime[];
+  readonly onToggle: (leadTime: LeadTime) => void;
+}
 
+export function LeadTimeChips({ value, onToggle }: LeadTimeChipsProps) {
   return (
     <ChipRow role="group" label={strings.settings.reminders}>
       {LEAD_TIMES.map((leadTime) => (
@@ -19,7 +17,7 @@ export function LeadTimeChips({ value, onChange }: FieldProps<readonly LeadTime[
           role="checkbox"
           label={strings.terms.leadTimes[leadTime]}
           isSelected={value.includes(leadTime)}
-          onPress={() => toggleLeadTime(leadTime)}
+          onPress={() => onToggle(leadTime)}
         />
       ))}
     </ChipRow>

@@ -1,10 +1,11 @@
-import { updateMedication } from '@/core/commands/medications';
-import type { LeadTime, Medication } from '@/core/model';
+import { toggleReminder } from '@/core/commands/medications';
+import type { Medication } from '@/core/model';
 import { Card, Footnote, ListCard } from '@/design/Card';
 import { Screen } from '@/design/Screen';
 import { useDiaryField } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
-import { ReadOnlyBanner, useReadOnlyReason } from '../medications/ReadOnlyBanner';
+import { ReadOnlyBanner } from '../medications/ReadOnlyBanner';
+import { useReadOnlyReason } from '../medications/useReadOnlyReason';
 import { MedicationNamesRow, NotificationsRow } from '../settings/settingRows';
 import { useActions } from '../shared/useActions';
 import { LeadTimeChips } from './LeadTimeChips';
@@ -31,14 +32,15 @@ export function RemindersScreen() {
 function MedicationReminders({ medication }: { medication: Medication }) {
   const { runCommand } = useActions();
   const isReadOnly = useReadOnlyReason(medication) !== null;
-  const saveLeadTimes = (leadTimes: readonly LeadTime[]) =>
-    runCommand({ command: updateMedication(medication.id, { ...medication, leadTimes }) });
   return (
     <Card title={medication.name}>
       {isReadOnly ? (
         <ReadOnlyBanner medication={medication} />
       ) : (
-        <LeadTimeChips value={medication.leadTimes} onChange={saveLeadTimes} />
+        <LeadTimeChips
+          value={medication.leadTimes}
+          onToggle={(leadTime) => runCommand({ command: toggleReminder(medication.id, leadTime) })}
+        />
       )}
       <PendingReminders medication={medication} />
     </Card>

@@ -5,7 +5,7 @@ import { FieldError, TextField } from '@/design/fields';
 import { Cell, Row } from '@/design/layout';
 import { useFormatter } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
-import type { FieldProps } from '../shared/useEntryForm';
+import type { FieldProps } from '../shared/useField';
 import { createHeightInput, parseHeightInput, type HeightInput } from './heightInput';
 
 const text = strings.settings;

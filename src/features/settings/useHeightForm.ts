@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import type { Command } from '@/core/commands/command';
 import type { Preferences } from '@/core/commands/settings';
 import { useDiaryField, useFormatter } from '@/diary/hooks';
-import { useEntryForm, useField } from '../shared/useEntryForm';
+import { useEntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { createHeightInput, createHeightSchema } from './heightInput';
 
 /** The units and height form of both onboarding and Settings. */

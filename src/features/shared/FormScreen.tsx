@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { Banner } from '@/design/Banner';
 import { Button } from '@/design/Button';
-import { CheckIcon, TrashIcon } from '@/design/icons';
+import { TrashIcon } from '@/design/icons';
 import { Screen } from '@/design/Screen';
 import { strings } from '@/i18n/strings';
+import { SubmitButton } from './SubmitButton';
 import type { DeleteRequest } from './useActions';
 import type { FormActions } from './useEntryForm';
 
@@ -33,22 +32,5 @@ export function FormScreen({ title, form, deleteRequest, children }: FormScreenP
         />
       )}
     </Screen>
-  );
-}
-
-export function SubmitButton({ form, label }: { form: FormActions; label: string }) {
-  const isSaved = useStore(form.saveStatus, (status) => status.isSaved);
-  const errorMessage = useStore(form.saveStatus, (status) => status.errorMessage);
-  return (
-    <>
-      {errorMessage !== undefined && (
-        <Banner tone="danger" title={strings.errors.notSavedTitle} message={errorMessage} />
-      )}
-      <Button
-        icon={isSaved ? CheckIcon : undefined}
-        label={isSaved ? strings.common.saved : label}
-        onPress={form.submitForm}
-      />
-    </>
   );
 }

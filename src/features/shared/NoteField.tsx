@@ -4,7 +4,7 @@ import { TextField } from '@/design/fields';
 import { PencilIcon } from '@/design/icons';
 import { ListRow } from '@/design/ListRow';
 import { strings } from '@/i18n/strings';
-import type { FieldProps } from './useEntryForm';
+import type { FieldProps } from './useField';
 
 /** One row until it is tapped or has text, so that it does not lengthen the usual form. */
 export function NoteField(field: FieldProps<string>) {

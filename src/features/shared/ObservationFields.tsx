@@ -18,7 +18,7 @@ import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 import { DateTimeField, type EntryTimeProps } from './dateFields';
 import { NoteField } from './NoteField';
-import type { FieldProps } from './useEntryForm';
+import type { FieldProps } from './useField';
 
 const text = strings.sideEffects;
 const OFFERED_SHOT_COUNT = 5;

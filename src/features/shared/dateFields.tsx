@@ -16,7 +16,7 @@ import { CalendarIcon, ClockIcon } from '@/design/icons';
 import { useFormatter, useCurrentMinute, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import type { DatePicker, DatePickerProps } from '@/services/datePicker';
-import type { FieldProps } from './useEntryForm';
+import type { FieldProps } from './useField';
 
 export const DatePickerContext = createContext<DatePicker | null>(null);
 

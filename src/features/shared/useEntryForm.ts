@@ -2,14 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
-import {
-  useController,
-  useForm,
-  type Control,
-  type DefaultValues,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import { useForm, type Control, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import { useDialog } from '@/design/Dialog';
@@ -134,28 +127,4 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
     submitForm,
     deleteEntry,
   };
-}
-
-/** The props that every field component takes. */
-export interface FieldProps<Value> {
-  readonly value: Value;
-  readonly onChange: (value: Value) => void;
-  readonly error?: string;
-}
-
-export function useField<Values extends FieldValues, Name extends FieldPath<Values>>(
-  form: EntryForm<Values>,
-  name: Name,
-  dependentFields?: FieldPath<Values>[],
-) {
-  const {
-    field: { value, onChange, ref },
-    fieldState,
-  } = useController({ control: form.control, name, rules: { deps: dependentFields } });
-  const props: FieldProps<Values[Name]> = {
-    value: value as Values[Name],
-    onChange,
-    error: fieldState.error?.message,
-  };
-  return { ...props, inputRef: ref };
 }

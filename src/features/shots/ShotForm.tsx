@@ -15,7 +15,7 @@ import { DateTimeField } from '../shared/dateFields';
 import { FormScreen } from '../shared/FormScreen';
 import { NoteField } from '../shared/NoteField';
 import { ROUTE_ICONS } from '../shared/routeIcons';
-import { useField } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { useInitialState } from '../shared/useInitialState';
 import { SiteCard } from '../sites/SiteCard';
 import { ShotOutcomeRow } from './ShotOutcomeRow';

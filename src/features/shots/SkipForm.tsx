@@ -7,7 +7,8 @@ import { strings } from '@/i18n/strings';
 import { noteSchema } from '../shared/fieldSchemas';
 import { FormScreen } from '../shared/FormScreen';
 import { NoteField } from '../shared/NoteField';
-import { useEntryForm, useField } from '../shared/useEntryForm';
+import { useEntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { useShotEntry } from './useShotEntry';
 
 export function SkipForm({ skip }: { skip: Shot }) {

@@ -6,7 +6,7 @@ import { FieldError } from '@/design/fields';
 import { Row } from '@/design/layout';
 import { Text } from '@/design/Text';
 import { strings } from '@/i18n/strings';
-import type { FieldProps } from '../shared/useEntryForm';
+import type { FieldProps } from '../shared/useField';
 
 const text = strings.sideEffects;
 

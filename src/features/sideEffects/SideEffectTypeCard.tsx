@@ -6,7 +6,7 @@ import { Chip, ChipGroup } from '@/design/Chips';
 import { FieldError } from '@/design/fields';
 import { useCanUseFeature, useDiaryField, useRuntime } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
-import type { FieldProps } from '../shared/useEntryForm';
+import type { FieldProps } from '../shared/useField';
 
 const text = strings.sideEffects;
 

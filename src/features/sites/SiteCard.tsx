@@ -10,7 +10,7 @@ import { Text } from '@/design/Text';
 import { useCanUseFeature, useFormatter, useToday } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { usePlusAction } from '../plus/usePlusAction';
-import type { FieldProps } from '../shared/useEntryForm';
+import type { FieldProps } from '../shared/useField';
 import { BodyFigure } from './BodyFigure';
 import { SiteMarker, type SiteState } from './SiteMarker';
 

@@ -1,4 +1,5 @@
 import { dismissRejectedWatchAction } from '@/core/commands/watchActions';
+import { parseDose } from '@/core/dose';
 import type { RejectedWatchAction } from '@/core/model';
 import { parseWatchAction, type WatchAction } from '@/core/watchAction';
 import { Banner } from '@/design/Banner';
@@ -8,7 +9,6 @@ import type { Formatter } from '@/i18n/formatter';
 import { strings } from '@/i18n/strings';
 import { joinDetails } from '@/i18n/text';
 import { useActions } from '../shared/useActions';
-import { parseDose } from '@/core/dose';
 
 const text = strings.watch;
 

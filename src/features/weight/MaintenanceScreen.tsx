@@ -7,7 +7,8 @@ import { useDiaryField, useFormatter } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { PlusGate } from '../plus/PlusGate';
 import { FormScreen } from '../shared/FormScreen';
-import { useEntryForm, useField } from '../shared/useEntryForm';
+import { useEntryForm } from '../shared/useEntryForm';
+import { useField } from '../shared/useField';
 import { useWeightInput } from './useWeightInput';
 
 const text = strings.weight;
