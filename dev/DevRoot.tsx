@@ -1,7 +1,7 @@
-import { App } from '@/App';
-import { createThemedStyles } from '@/design/theme';
 import { useEffect, useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { App } from '@/App';
+import { createThemedStyles } from '@/design/theme';
 import type { DevApp } from './devApp';
 import { DeveloperPanel } from './panel/DeveloperPanel';
 

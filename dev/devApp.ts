@@ -1,9 +1,9 @@
-import { clearDiary } from '@/core/commands/settings';
-import { DATABASE_NAME } from '@/db/keys';
-import { createDiaryRuntime } from '@/diary/runtime';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+import { clearDiary } from '@/core/commands/settings';
+import { DATABASE_NAME } from '@/db/keys';
+import { createDiaryRuntime } from '@/diary/runtime';
 import { logError } from '../native/logError';
 import { generateSampleLog } from './samples/generateSampleLog';
 import { SAMPLE_LOGS, type SampleName, type SampleSpec } from './samples/sampleLogs';

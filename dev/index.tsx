@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
-import { ThemeProvider } from '@/design/ThemeProvider';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { ThemeProvider } from '@/design/ThemeProvider';
 import { createDevApp, type DevApp } from './devApp';
 import { DevRoot } from './DevRoot';
 

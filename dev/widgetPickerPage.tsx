@@ -1,4 +1,5 @@
 // The page that scripts/buildWidgetPreviews.ts captures for Android's widget picker.
+import { AppRegistry, View } from 'react-native';
 import { toInstant } from '@/core/calendar';
 import { applyChange } from '@/core/change';
 import { EMPTY_DIARY } from '@/core/collections';
@@ -8,7 +9,6 @@ import { parseDose } from '@/core/dose';
 import type { Diary } from '@/core/model';
 import { createFormatter } from '@/i18n/formatter';
 import { buildSnapshot } from '@/presenters/snapshot';
-import { AppRegistry, View } from 'react-native';
 import { buildWidgetViews } from '../native/androidWidgets/views/buildWidgetViews';
 import { DESIGN_SIZES } from '../native/androidWidgets/views/layout';
 import { AndroidWidgetView } from './panel/AndroidWidgetView';

@@ -17,6 +17,11 @@ for (const name of ['iPhone medium', 'Android medium']) {
     await expect(getWidget(app, name)).toContainText('Last: Thu 7 Jan');
   });
 
+  test(`the ring on ${name} does not count the days since a missed dose`, async ({ app }) => {
+    await app.setClock('2027-01-13T10:00');
+    await expect(getWidget(app, name)).toContainText('—Not logged');
+  });
+
   test(`Log Shot on ${name} opens the form without saving anything`, async ({ app }) => {
     await getWidget(app, name).getByText('Log Shot').click();
     await expect(app.getHeading('Log Shot')).toBeVisible();

@@ -1,8 +1,8 @@
+import { useState } from 'react';
 import { HOUR_MS, type Instant } from '@/core/calendar';
 import { Card } from '@/design/Card';
 import { Chip, ChipRow } from '@/design/Chips';
 import { useFormatter, useNow } from '@/diary/hooks';
-import { useState } from 'react';
 import { useDevApp, usePhoneState } from './panelParts';
 
 const HOURS_BY_LABEL = { '+1 hour': 1, '+1 day': 24, '+1 week': 7 * 24 };

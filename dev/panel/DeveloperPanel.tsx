@@ -1,10 +1,10 @@
+import { useState, type ComponentType } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ChipGroup } from '@/design/Chips';
 import { Text } from '@/design/Text';
 import { spacing } from '@/design/tokens';
 import { RuntimeContext } from '@/diary/hooks';
-import { useState, type ComponentType } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import type { DevApp } from '../devApp';
 import { ClockSection } from './ClockSection';
 import { NotificationShade } from './NotificationShade';

@@ -1,10 +1,10 @@
+import { useState } from 'react';
 import { formatScaledInteger } from '@/core/decimal';
 import { SEVERITIES, type InjectionSite, type SideEffectType } from '@/core/model';
 import type { SnapshotMedication, SnapshotOption, SnapshotWatchData } from '@/core/snapshot';
 import { WATCH_ACTION_VERSION, type WatchAction } from '@/core/watchAction';
 import { Row } from '@/design/layout';
 import { joinDetails } from '@/i18n/text';
-import { useState } from 'react';
 import { useDevApp } from './panelParts';
 import { WatchButton, WatchText } from './watchParts';
 

@@ -1,3 +1,5 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Snapshot, SnapshotDisplay } from '@/core/snapshot';
 import type { WatchAction } from '@/core/watchAction';
 import { Cell, Row } from '@/design/layout';
@@ -5,8 +7,6 @@ import { getRingColors, Ring } from '@/design/Ring';
 import { darkColors, spacing } from '@/design/tokens';
 import { describeRing } from '@/features/widgets/widgetContent';
 import { strings } from '@/i18n/strings';
-import { Fragment, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDevApp, usePhoneState } from './panelParts';
 import { WatchShotForm, WatchSideEffectForm, WatchWeightForm } from './WatchForms';
 import { WatchButton, WatchText } from './watchParts';

@@ -1,4 +1,7 @@
-import { selectDisplay } from '@/core/snapshot';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { HOME_URL } from '@/core/links';
+import { selectDisplay, type SnapshotDisplay } from '@/core/snapshot';
 import { Card } from '@/design/Card';
 import { Chip, ChipRow } from '@/design/Chips';
 import { Column, Row } from '@/design/layout';
@@ -12,13 +15,24 @@ import {
   WidgetSummary,
 } from '@/features/widgets/HomeScreenWidgets';
 import { LockScreenWidgets } from '@/features/widgets/LockScreenWidgets';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { AndroidWidgetPreview } from './AndroidWidgetPreview';
 import { OpenUriContext } from './AndroidWidgetView';
 import { openAppUrl, useDevApp, usePhoneState } from './panelParts';
 
 const LARGE_WIDGET_ROW_COUNT = 4;
+
+function getWidgetUrl(display: SnapshotDisplay): string {
+  if (display.kind === 'countdowns') return display.countdowns[0].medication.logUrl;
+  return display.kind === 'notice' ? display.notice.url : HOME_URL;
+}
+
+function WidgetLink({ url, children }: { url: string; children: ReactNode }) {
+  return (
+    <Pressable role="link" onPress={() => openAppUrl(url)} style={styles.link}>
+      {children}
+    </Pressable>
+  );
+}
 
 export function WidgetsSection() {
   const { phone } = useDevApp();
@@ -26,7 +40,8 @@ export function WidgetsSection() {
   const now = useNow();
   const snapshot = usePhoneState('widgetSnapshot');
   const display = selectDisplay(snapshot, now);
-  const iphoneProps = { display, showsNames: true, onOpenUrl: openAppUrl };
+  const iphoneProps = { display, showsNames: true };
+  const url = getWidgetUrl(display);
 
   return (
     <OpenUriContext value={openAppUrl}>
@@ -36,10 +51,14 @@ export function WidgetsSection() {
       </Text>
       <Row wrap gap="lg" align="flex-start">
         <Specimen label="iPhone small (likeness)" width={168}>
-          <SmallWidget {...iphoneProps} />
+          <WidgetLink url={url}>
+            <SmallWidget {...iphoneProps} />
+          </WidgetLink>
         </Specimen>
         <Specimen label="iPhone medium (likeness)" width={358}>
-          <MediumWidget {...iphoneProps} />
+          <WidgetLink url={url}>
+            <MediumWidget {...iphoneProps} />
+          </WidgetLink>
         </Specimen>
         <Specimen label="iPhone lock screen (likeness)" width={250}>
           <LockScreenWidgets display={display} showsNames={snapshot?.showsNames ?? false} />
@@ -53,18 +72,15 @@ export function WidgetsSection() {
         <Specimen label="iPhone large (likeness)" width={358}>
           <Card style={styles.large}>
             {display.kind === 'countdowns' ? (
-              display.countdowns
-                .slice(0, LARGE_WIDGET_ROW_COUNT)
-                .map((countdown) => (
-                  <WidgetCountdown
-                    key={countdown.medication.id}
-                    {...iphoneProps}
-                    countdown={countdown}
-                    ringSize={96}
-                  />
-                ))
+              display.countdowns.slice(0, LARGE_WIDGET_ROW_COUNT).map((countdown) => (
+                <WidgetLink key={countdown.medication.id} url={countdown.medication.logUrl}>
+                  <WidgetCountdown {...iphoneProps} countdown={countdown} ringSize={96} />
+                </WidgetLink>
+              ))
             ) : (
-              <WidgetSummary {...iphoneProps} />
+              <WidgetLink url={url}>
+                <WidgetSummary {...iphoneProps} />
+              </WidgetLink>
             )}
           </Card>
         </Specimen>
@@ -98,4 +114,8 @@ export function Specimen({
   );
 }
 
-const styles = StyleSheet.create({ specimen: { maxWidth: '100%' }, large: { minHeight: 358 } });
+const styles = StyleSheet.create({
+  link: { flexGrow: 1 },
+  specimen: { maxWidth: '100%' },
+  large: { minHeight: 358 },
+});

@@ -1,8 +1,8 @@
-import { HOME_URL } from '@/core/links';
-import { Chip } from '@/design/Chips';
 import { router } from 'expo-router';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { HOME_URL } from '@/core/links';
+import { Chip } from '@/design/Chips';
 import type { DevApp } from '../devApp';
 import type { PhoneState } from '../standins/phoneState';
 

@@ -1,7 +1,7 @@
-import { Text } from '@/design/Text';
-import { darkColors, radii, spacing } from '@/design/tokens';
 import type { ComponentProps } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { Text } from '@/design/Text';
+import { darkColors, radii, spacing } from '@/design/tokens';
 
 /** The watch is dark in both of the phone's themes. */
 export function WatchText({ color = 'text', ...props }: ComponentProps<typeof Text>) {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { toInstant, toLocalDate, toTimeOfDay } from '@/core/calendar';
 import { Button } from '@/design/Button';
 import { Sheet } from '@/design/Sheet';
@@ -5,7 +6,6 @@ import { useTheme } from '@/design/theme';
 import { fontFamilies, radii, spacing } from '@/design/tokens';
 import { strings } from '@/i18n/strings';
 import type { DatePickerProps } from '@/services/datePicker';
-import { useState } from 'react';
 
 /** The browser's own date and time inputs, in place of the phone's picker. */
 export function BrowserDatePicker({

@@ -1,9 +1,9 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { Instant } from '@/core/calendar';
 import type { HealthSample } from '@/core/commands/healthSamples';
 import type { Snapshot } from '@/core/snapshot';
 import type { WatchMessage } from '@/core/watchAction';
 import type { ReminderNotification } from '@/services/reminders';
-import type { StoreApi } from 'zustand/vanilla';
 
 export const STORE_BEHAVIORS = [
   'normal',

@@ -79,8 +79,9 @@ function buildEntryText(
         headline: text.daysAgo(dayCount),
         detail: text.wasDue(formatter.formatInstant(status.dueAt, 'day')),
         footer: text.next(formatter.formatLocalDate(status.upcomingDate, 'day')),
-        ringValue: String(dayCount),
-        ringUnit: text.dayAgoUnit(dayCount),
+        // "2 days ago" alone in the ring would read as the time of the last shot.
+        ringValue: strings.common.noValue,
+        ringUnit: strings.terms.notLogged,
         dueLine: text.wasDue(dueDateTime),
         dueDateTime,
         summary: text.notLoggedSummary(route),

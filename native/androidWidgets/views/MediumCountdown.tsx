@@ -15,7 +15,7 @@ function Ring({ layout, entry }: Pick<CountdownProps, 'layout' | 'entry'>) {
   const { colors, scale } = layout;
   const size = { width: RING_SIZE * scale, height: RING_SIZE * scale };
   const textLayout = { ...layout, contentWidth: RING_TEXT_WIDTH * scale };
-  const isDayCount = entry.phase === 'counting' || entry.phase === 'notLogged';
+  const isDayCount = entry.phase === 'counting';
   // The large figure's line height leaves a gap below its digits.
   const unitOffset = isDayCount ? spacing.xs * scale : 0;
   const svg =

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import type { Countdown } from '@/core/snapshot';
 import { Card } from '@/design/Card';
 import { Icon } from '@/design/Icon';
@@ -15,26 +14,12 @@ import {
   type WidgetProps,
 } from './widgetContent';
 
-interface WidgetLinkProps extends Pick<WidgetProps, 'onOpenUrl'> {
-  readonly url: string;
-  readonly style: StyleProp<ViewStyle>;
-  readonly children: ReactNode;
-}
-
-function WidgetLink({ url, onOpenUrl, ...props }: WidgetLinkProps) {
-  return onOpenUrl ? (
-    <Pressable {...props} role="link" onPress={() => onOpenUrl(url)} />
-  ) : (
-    <View {...props} />
-  );
-}
-
 /** The layout of the small widget, and of every size while a notice is displayed. */
 export function WidgetSummary(props: WidgetProps) {
   const styles = useStyles();
-  const { icon, tone, title, headline, detail, footer, url } = describeDisplay(props);
+  const { icon, tone, title, headline, detail, footer } = describeDisplay(props);
   return (
-    <WidgetLink url={url} onOpenUrl={props.onOpenUrl} style={styles.summary}>
+    <View style={styles.summary}>
       <Row gap="xs">
         <Icon icon={icon} color={tone} size={14} />
         <Text variant="smallLabel" color={tone} numberOfLines={1}>
@@ -48,7 +33,7 @@ export function WidgetSummary(props: WidgetProps) {
         <Text variant="smallLabel">{detail}</Text>
       </View>
       <Text variant="caption">{footer}</Text>
-    </WidgetLink>
+    </View>
   );
 }
 
@@ -60,7 +45,7 @@ export function WidgetCountdown({
   const { colors } = useTheme();
   const styles = useStyles();
   const { medication, entry } = countdown;
-  const { tone, title, headline, url } = describeCountdown(countdown, props);
+  const { tone, title, headline } = describeCountdown(countdown, props);
   return (
     <Row wrap gap="lg">
       <Ring size={ringSize} {...describeRing(entry)} colors={getRingColors(colors, tone)} />
@@ -75,11 +60,11 @@ export function WidgetCountdown({
         <Text variant="caption">
           {props.showsNames ? medication.lastLineWithSite : medication.lastLine}
         </Text>
-        <WidgetLink url={url} onOpenUrl={props.onOpenUrl} style={styles.button}>
+        <View style={styles.button}>
           <Text variant="smallLabel" color="onAccent">
             {medication.logLabel}
           </Text>
-        </WidgetLink>
+        </View>
       </Cell>
     </Row>
   );

@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Instant } from '@/core/calendar';
-import { HOME_URL } from '@/core/links';
 import type { Countdown, SnapshotDisplay, SnapshotEntry } from '@/core/snapshot';
 import type { Tone } from '@/design/Icon';
 import { ClockIcon, DropletIcon, LockIcon, type IconComponent } from '@/design/icons';
@@ -14,8 +13,6 @@ export interface WidgetProps {
   readonly showsNames: boolean;
   /** Android widgets cannot run a timer. */
   readonly hasTimer?: boolean;
-  /** Makes the preview tappable. */
-  readonly onOpenUrl?: (url: string) => void;
 }
 
 interface WidgetContent {
@@ -26,7 +23,6 @@ interface WidgetContent {
   readonly detail: string;
   readonly footer: string;
   readonly summary: string;
-  readonly url: string;
 }
 
 /** "1:24:09", counting down each second and stopping at zero. */
@@ -45,11 +41,8 @@ function LiveTimer({ until }: { until: Instant }) {
   return [Math.floor(secondCount / 3600), ...minutesAndSeconds].join(':');
 }
 
-/** "2 days ago" alone in the ring would read as the time of the last shot. */
-export function describeRing({ phase, progress, title, ringValue, ringUnit }: SnapshotEntry) {
-  return phase === 'notLogged'
-    ? { progress, value: strings.common.noValue, caption: title }
-    : { progress, value: ringValue, caption: ringUnit };
+export function describeRing({ progress, ringValue, ringUnit }: SnapshotEntry) {
+  return { progress, value: ringValue, caption: ringUnit };
 }
 
 export function describeCountdown(
@@ -64,7 +57,6 @@ export function describeCountdown(
     title: showsNames ? joinDetails(medication.name, medication.doseText) : entry.title,
     headline:
       entry.phase === 'shotDay' && hasTimer ? <LiveTimer until={entry.dueAt} /> : entry.headline,
-    url: medication.logUrl,
   };
 }
 
@@ -78,7 +70,6 @@ export function describeDisplay({ display, ...options }: WidgetProps): WidgetCon
       ...strings.snapshot.noData,
       footer: '',
       summary: strings.snapshot.noData.headline,
-      url: HOME_URL,
     };
   return {
     ...frame,

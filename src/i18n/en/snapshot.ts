@@ -8,7 +8,6 @@ export const snapshot = {
   days: (dayCount: number) => formatCount(dayCount, 'day'),
   daysAgo: (dayCount: number) => `${formatCount(dayCount, 'day')} ago`,
   dayUnit: (dayCount: number) => (dayCount === 1 ? 'day' : 'days'),
-  dayAgoUnit: (dayCount: number) => (dayCount === 1 ? 'day ago' : 'days ago'),
   due: 'Due',
   todayUnit: 'today',
   since: (time: string) => `Since ${time}`,
