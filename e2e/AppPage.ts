@@ -127,6 +127,25 @@ class AppPage {
     await this.page.evaluate((newState) => globalThis.devApp.phone.setState(newState), state);
   }
 
+  async overwriteStorage(entries) {
+    await this.page.evaluate(
+      (values) => globalThis.devApp.standIns.storage.setMany(values),
+      entries,
+    );
+  }
+
+  /** Holds back every storage write. Resolves to the function that lets them finish. */
+  async suspendWrites() {
+    const suspension = await this.page.evaluateHandle(() => {
+      const { storage } = globalThis.devApp.standIns;
+      const { setMany } = storage;
+      const resolvers = Promise.withResolvers();
+      storage.setMany = (entries) => resolvers.promise.then(() => setMany(entries));
+      return resolvers;
+    });
+    return () => suspension.evaluate(({ resolve }) => resolve());
+  }
+
   async activatePlus() {
     await this.page.evaluate(() => globalThis.devApp.standIns.billing.renewSubscription());
     await this.foregroundApp();

@@ -21,6 +21,7 @@ interface EntryFormOptions<Values extends FieldValues, Parsed> {
     parsed: Parsed,
     values: Values,
   ) => CommandRequest | Promise<CommandRequest | undefined>;
+  /** Replaces closing the form. */
   readonly onSaved?: () => void | Promise<void>;
 }
 
@@ -46,7 +47,7 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
   defaultValues,
   createSchema,
   buildRequest,
-  onSaved = closeScreen,
+  onSaved,
 }: EntryFormOptions<Values, Parsed>): EntryForm<Values> {
   const { store, services } = useRuntime();
   const navigation = useNavigation();
@@ -91,6 +92,11 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
     if (canLeave) navigation.dispatch(data.action);
   });
 
+  // The user may have closed the form during the write, and the screen below it must stay open.
+  function closeForm(): void {
+    if (navigation.isFocused()) closeScreen();
+  }
+
   async function saveParsedValues(parsed: Parsed): Promise<void> {
     const request = await buildRequest(parsed, getValues());
     if (!request) return;
@@ -101,7 +107,7 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
       saveStatus.setState({ isSaved: true });
       await services.clock.waitForPaint();
     }
-    await onSaved();
+    await (onSaved ?? closeForm)();
     if (toast) showToast(toast);
   }
 
@@ -118,7 +124,7 @@ export function useEntryForm<Values extends FieldValues, Parsed>({
   async function deleteEntry(request: DeleteRequest): Promise<void> {
     if (!(await confirmAndDelete(request))) return;
     phase.current = 'finished';
-    closeScreen();
+    closeForm();
   }
 
   return {

@@ -5,6 +5,7 @@ import {
   archiveMedication,
   deleteMedicationWithShots,
   resumeMedication,
+  toggleReminder,
 } from '../medications';
 
 let app, medication, shot;
@@ -51,4 +52,11 @@ test.each([0, 1.5, 366])('an interval of %d days is refused', async (intervalDay
   await expect(
     launchWithMedication({ frequency: 'everyNDays', intervalDays }),
   ).rejects.toMatchObject({ code: 'invalidValue' });
+});
+
+test('two reminders toggled before the first write finishes both change', async () => {
+  await Promise.all(
+    ['h12', 'dayOf'].map((leadTime) => app.executeCommand(toggleReminder(medication.id, leadTime))),
+  );
+  expect(app.getMedication(medication.id).leadTimes).toEqual(['h1', 'dayOf']);
 });
