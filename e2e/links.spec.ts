@@ -43,3 +43,13 @@ test('closing Privacy, opened from a cold start before onboarding, lands on the 
   await app.getButton('Close').click();
   await expect(app.getButton('Accept')).toBeVisible();
 });
+
+test('a link to the last History tab scrolls it into view on a narrow phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.openWithSample('twoYears');
+  await app.open('/history?tab=metrics');
+  await expect(app.getTab('Metrics')).toBeInViewport({ ratio: 1 });
+});

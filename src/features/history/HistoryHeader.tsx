@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/design/Chips';
 import { ScreenHeader } from '@/design/ScreenHeader';
 import { spacing } from '@/design/tokens';
@@ -10,13 +11,25 @@ import { useHistoryTabs } from './historyTabs';
 export function HistoryHeader() {
   const { tabs, selectedTab } = useHistoryTabs();
   const isOralOnly = useMainRoute() === 'oral';
+  const scrollView = useRef<ScrollView>(null);
+  const [rowWidth, setRowWidth] = useState(0);
+  const overflowWidth = Math.max(0, rowWidth - useWindowDimensions().width);
+  // The tabs are about equally wide, so this offset keeps the selected one in view.
+  const scrollOffset = (overflowWidth * tabs.indexOf(selectedTab)) / (tabs.length - 1);
+  useEffect(
+    () => scrollView.current?.scrollTo({ x: scrollOffset, animated: false }),
+    [scrollOffset],
+  );
+
   return (
     <View>
       <View style={styles.title}>
         <ScreenHeader title={strings.shell.tabs.history} />
       </View>
       <ScrollView
+        ref={scrollView}
         horizontal
+        onContentSizeChange={setRowWidth}
         role="tablist"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}
