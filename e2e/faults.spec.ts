@@ -32,9 +32,7 @@ test('a failed read offers a retry instead of an empty log', async ({ app }) => 
 
 test('damaged data is left untouched and can be shared', async ({ app, page }) => {
   app.allowConsoleError(/stored key "settings" is invalid/);
-  await page.evaluate(() =>
-    globalThis.devApp.standIns.storage.setMany({ settings: '{"heightCm":17' }),
-  );
+  await app.overwriteStorage({ settings: '{"heightCm":17' });
   await app.open();
   const downloadEvent = page.waitForEvent('download');
   await app.getButton('Share raw data').click();
@@ -42,6 +40,27 @@ test('damaged data is left untouched and can be shared', async ({ app, page }) =
   const rawEntries = JSON.parse(await readFile(await (await downloadEvent).path(), 'utf8'));
   expect(rawEntries.settings).toBe('{"heightCm":17');
   expect(rawEntries['medications/0']).toContain('Wegovy');
+});
+
+test('an invalid weight leads to the recovery screen', async ({ app }) => {
+  app.allowConsoleError(/stored key "weights\/0" is invalid/);
+  await app.openWithSample('elevenWeeks');
+  await app.overwriteStorage({ 'weights/0': '[{"id":"1","kg":"heavy"}]' });
+  await app.open();
+  await expect(app.getHeading('Your log could not be opened')).toBeVisible();
+});
+
+test('the readable entries of a damaged log are exported as a backup', async ({ app, page }) => {
+  app.allowConsoleError(/stored key "manifest" is invalid/);
+  await app.logShot();
+  await app.overwriteStorage({ manifest: '' });
+  await app.open();
+  await app.getButton('Recover entries').click();
+  const downloadEvent = page.waitForEvent('download');
+  await app.answerDialog('Export as a backup');
+
+  const backup = JSON.parse(await readFile(await (await downloadEvent).path(), 'utf8'));
+  expect(backup).toMatchObject({ schemaVersion: 1, shots: [{ doseValue: 0.25 }] });
 });
 
 test('a render error shows a recovery screen that leads back to the log', async ({ app, page }) => {

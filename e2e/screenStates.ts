@@ -95,5 +95,12 @@ export const SCREEN_SEQUENCES = {
       await app.setPhoneState({ failsReads: true });
       await app.open();
     },
+    async damagedLog(app) {
+      app.allowConsoleError(/stored key "manifest"/);
+      await app.setPhoneState({ failsReads: false });
+      await app.overwriteStorage({ manifest: '' });
+      await app.open();
+    },
+    salvageDialog: (app) => app.getButton('Recover entries').click(),
   },
 };

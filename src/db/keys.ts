@@ -10,3 +10,7 @@ export const DEVICE_KEY = 'device';
 export function getChunkKey(name: CollectionName, index: number): string {
   return `${name}/${index}`;
 }
+
+export function isChunkKey(name: CollectionName, key: string): boolean {
+  return key.startsWith(`${name}/`);
+}

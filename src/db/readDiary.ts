@@ -22,7 +22,7 @@ const BULK_COLLECTIONS: readonly CollectionName[] = [
   'nutrition',
 ];
 
-type RawEntries = Record<string, string | null>;
+export type RawEntries = Record<string, string | null>;
 
 /** A diary and its layout in storage. Only a successful read yields one, and a write requires one. */
 export interface StoredDiary {

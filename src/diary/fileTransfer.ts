@@ -6,7 +6,9 @@ import type { ProgressListener } from '@/core/batches';
 import { toLocalDate, type Instant } from '@/core/calendar';
 import { assertFeature } from '@/core/commands/guards';
 import { recordExport } from '@/core/commands/settings';
+import type { Diary } from '@/core/model';
 import type { DateRange } from '@/core/periods';
+import { readRawEntries } from '@/db/readDiary';
 import { buildCsv } from '@/presenters/csv';
 import { buildReport } from '@/presenters/report/buildReport';
 import type { ReportTheme } from '@/presenters/report/context';
@@ -54,6 +56,24 @@ export async function shareReport(
   await services.files.sharePdf({
     name: getFileName('pdf', now),
     ...(await buildReport({ diary, range, now, formatter, theme }, onProgress)),
+  });
+}
+
+/** Reads storage directly, so it works when the diary cannot be loaded. */
+export async function shareRawData({ services: { storage, files } }: DiaryRuntime): Promise<void> {
+  await files.shareTextFile({
+    name: 'injection-diary-raw-data.json',
+    mimeType: 'application/json',
+    text: JSON.stringify(await readRawEntries(storage)),
+  });
+}
+
+/** Shares the result of `salvageDiary` as a backup, and writes nothing to storage. */
+export async function shareSalvagedBackup({ services }: DiaryRuntime, diary: Diary): Promise<void> {
+  await services.files.shareTextFile({
+    name: 'injection-diary-recovered.json',
+    mimeType: 'application/json',
+    text: await writeBackup(diary, services.clock.getNow()),
   });
 }
 

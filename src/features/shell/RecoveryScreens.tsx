@@ -1,16 +1,17 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import type { ReadFailure } from '@/db/errors';
-import { readRawEntries } from '@/db/readDiary';
 import { Button } from '@/design/Button';
 import { DialogProvider } from '@/design/Dialog';
 import { EmptyState } from '@/design/EmptyState';
 import { CircleAlertIcon, ShareIcon } from '@/design/icons';
 import { Screen } from '@/design/Screen';
+import { shareRawData } from '@/diary/fileTransfer';
 import { useRuntime } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import { useActions } from '../shared/useActions';
+import { SalvageButton } from './SalvageButton';
 
 const text = strings.shell;
 
@@ -21,7 +22,9 @@ export function StorageRecoveryScreen({ failure }: { failure: ReadFailure }) {
       title={text.readFailedTitle}
       message={text.readFailures[failure]}
       onRetry={refreshInForeground}
-    />
+    >
+      {failure === 'damaged' && <SalvageButton />}
+    </RecoveryScreen>
   );
 }
 
@@ -43,36 +46,27 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps) {
   );
 }
 
-function RecoveryScreen({
-  title,
-  message,
-  onRetry,
-}: {
-  title: string;
-  message: string;
-  onRetry: () => void;
-}) {
-  const { storage, files } = useRuntime().services;
+interface RecoveryScreenProps {
+  readonly title: string;
+  readonly message: string;
+  readonly onRetry: () => void;
+  /** Further buttons. */
+  readonly children?: ReactNode;
+}
+
+function RecoveryScreen({ title, message, onRetry, children }: RecoveryScreenProps) {
+  const runtime = useRuntime();
   const { runAction } = useActions();
-
-  async function shareRawData() {
-    const rawText = JSON.stringify(await readRawEntries(storage));
-    await files.shareTextFile({
-      name: 'injection-diary-raw-data.json',
-      mimeType: 'application/json',
-      text: rawText,
-    });
-  }
-
   return (
     <Screen title={strings.common.appName}>
       <EmptyState icon={CircleAlertIcon} title={title} message={message}>
         <Button label={strings.common.tryAgain} onPress={onRetry} />
+        {children}
         <Button
           variant="tinted"
           icon={ShareIcon}
           label={text.shareRawData}
-          onPress={() => runAction(shareRawData)}
+          onPress={() => runAction(() => shareRawData(runtime))}
         />
       </EmptyState>
     </Screen>
