@@ -73,7 +73,7 @@ export function ChipGroup<Value extends string | number>({
   children,
 }: ChipGroupProps<Value>) {
   return (
-    <ChipRow label={label} role="radiogroup" isDense={fill && options.length > 5}>
+    <ChipRow label={label} role="radiogroup">
       {options.map((option) => (
         <Chip
           key={option}
@@ -92,14 +92,13 @@ export function ChipGroup<Value extends string | number>({
 interface ChipRowProps {
   readonly label: string;
   readonly role: 'group' | 'radiogroup';
-  readonly isDense?: boolean;
   readonly children: ReactNode;
 }
 
-export function ChipRow({ label, role, isDense, children }: ChipRowProps) {
+export function ChipRow({ label, role, children }: ChipRowProps) {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label} style={[styles.row, isDense && styles.denseRow]}>
+    <View role={role} aria-label={label} style={styles.row}>
       {children}
     </View>
   );
@@ -107,7 +106,6 @@ export function ChipRow({ label, role, isDense, children }: ChipRowProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  denseRow: { columnGap: 2 },
   chip: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
