@@ -28,10 +28,10 @@ export function createCommandQueue(store: DiaryStore, { storage, clock, createId
     return clock.waitForPaint();
   }
 
-  async function loadOnce(): Promise<StoredDiary> {
+  async function loadOnce(onParsed?: typeof displayDiary): Promise<StoredDiary> {
     if (stored) return stored;
     try {
-      stored = await readDiary(storage, displayDiary);
+      stored = await readDiary(storage, onParsed);
     } catch (error) {
       store.setState({
         loadStatus: error instanceof StorageReadError ? error.failure : 'unreadable',
@@ -39,7 +39,7 @@ export function createCommandQueue(store: DiaryStore, { storage, clock, createId
       });
       throw error;
     }
-    store.setState({ loadStatus: 'ready' });
+    store.setState({ loadStatus: 'ready', diary: stored.diary, now: clock.getNow() });
     return stored;
   }
 
@@ -56,7 +56,9 @@ export function createCommandQueue(store: DiaryStore, { storage, clock, createId
 
   return {
     executeCommand,
-    loadDiary: () => enqueueTask(loadOnce),
+    loadDiary: () => enqueueTask(() => loadOnce()),
+    /** For a launch with a screen, which is drawn before the validation finishes. */
+    loadAndDisplayDiary: () => enqueueTask(() => loadOnce(displayDiary)),
     /** Queued, because it may reload the app and must not interrupt a write. */
     syncTimeZone: () => enqueueTask(() => clock.syncTimeZone()),
   };

@@ -83,9 +83,9 @@ export function createDiaryRuntime(services: Services): DiaryRuntime {
     );
   }
 
-  async function refreshInBackground(): Promise<void> {
+  async function loadAndSync(loadDiary: () => Promise<unknown>): Promise<void> {
     try {
-      await queue.loadDiary();
+      await loadDiary();
     } catch (error) {
       // `loadStatus` now holds the failure, and the recovery screen displays it.
       logError(error);
@@ -98,9 +98,11 @@ export function createDiaryRuntime(services: Services): DiaryRuntime {
     if (store.getState().diary !== diary) await syncOutputs();
   }
 
+  const refreshInBackground = () => loadAndSync(queue.loadDiary);
+
   async function refreshInForeground(): Promise<void> {
     await Promise.all([
-      refreshInBackground(),
+      loadAndSync(queue.loadAndDisplayDiary),
       runTask('permission', async () =>
         store.setState({ reminderPermission: await reminders.getPermission() }),
       ),

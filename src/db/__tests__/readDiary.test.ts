@@ -100,3 +100,11 @@ test('a command does not write while the displayed diary is still being validate
   expect(app.state.loadStatus).toBe('validating');
   expect(app.storedEntries).toEqual(expectedEntries);
 });
+
+test('a command in a process without a screen does not wait for a paint', async () => {
+  const app = await TestApp.launch();
+  app.startProcess();
+  jest.spyOn(app.services.clock, 'waitForPaint').mockReturnValue(new Promise(() => {}));
+  await app.executeCommand(saveWeight({ kg: 80, measuredAt: app.now }));
+  expect(app.diary.weights).toMatchObject([{ kg: 80 }]);
+});
