@@ -38,8 +38,8 @@ export async function buildCsv(
 ): Promise<string> {
   const rowBuilders = createRowBuilders(diary, formatter);
   const mapBatches = createBatchMapper(countRecords(diary), onProgress);
-  let text = BYTE_ORDER_MARK + formatRows([strings.csv.headings]);
+  const parts = [BYTE_ORDER_MARK, formatRows([strings.csv.headings])];
   for (const name of COLLECTION_NAMES)
-    text += (await formatCollection(diary, name, rowBuilders, mapBatches)).join('');
-  return text;
+    parts.push(...(await formatCollection(diary, name, rowBuilders, mapBatches)));
+  return parts.join('');
 }

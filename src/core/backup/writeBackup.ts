@@ -69,12 +69,13 @@ async function writeCollection<Name extends CollectionName>(
   diary: Diary,
   name: Name,
   mapBatches: BatchMapper,
-): Promise<string> {
+): Promise<string[]> {
   const writeRecord: RecordWriter<RecordByCollection[Name]> = RECORD_WRITERS[name];
-  const batches = await mapBatches(getRecords(diary, name), (records) =>
-    records.map((record) => `    ${JSON.stringify(writeRecord(record, diary))}`).join(',\n'),
-  );
-  return batches.length === 0 ? '[]' : `[\n${batches.join(',\n')}\n  ]`;
+  const batches = await mapBatches(getRecords(diary, name), (records, startIndex) => {
+    const lines = records.map((record) => `\n    ${JSON.stringify(writeRecord(record, diary))}`);
+    return (startIndex === 0 ? '' : ',') + lines.join(',');
+  });
+  return batches.length === 0 ? ['[]'] : ['[', ...batches, '\n  ]'];
 }
 
 export async function writeBackup(
@@ -83,13 +84,14 @@ export async function writeBackup(
   onProgress?: ProgressListener,
 ): Promise<string> {
   const plusExpiresAt = formatInstant(diary.settings.plusExpiresAt);
-  const members = [
-    `"schemaVersion": ${BACKUP_VERSION}`,
-    `"exportedAt": "${formatInstant(now)}"`,
-    `"settings": ${JSON.stringify({ ...diary.settings, plusExpiresAt, plusRenews: undefined })}`,
+  // Joined once, because each join copies the text, which can be tens of megabytes.
+  const parts = [
+    `{\n  "schemaVersion": ${BACKUP_VERSION}`,
+    `,\n  "exportedAt": "${formatInstant(now)}"`,
+    `,\n  "settings": ${JSON.stringify({ ...diary.settings, plusExpiresAt, plusRenews: undefined })}`,
   ];
   const mapBatches = createBatchMapper(countRecords(diary), onProgress);
   for (const name of COLLECTION_NAMES)
-    members.push(`"${name}": ${await writeCollection(diary, name, mapBatches)}`);
-  return `{\n  ${members.join(',\n  ')}\n}\n`;
+    parts.push(`,\n  "${name}": `, ...(await writeCollection(diary, name, mapBatches)));
+  return [...parts, '\n}\n'].join('');
 }
