@@ -67,3 +67,8 @@ test('without a snapshot a widget shows "No data"', async ({ app }) => {
   await app.getPanelButton('Remove the snapshot').click();
   await expect(getWidget(app, 'Android small')).toContainText('No data');
 });
+
+test('the small preview keeps "Not logged" beside the name', async ({ app }) => {
+  await app.setClock('2027-01-13T10:00');
+  await expect(getWidget(app, 'iPhone small')).toContainText('Not loggedWegovy');
+});

@@ -17,7 +17,7 @@ import {
 /** The layout of the small widget, and of every size while a notice is displayed. */
 export function WidgetSummary(props: WidgetProps) {
   const styles = useStyles();
-  const { icon, tone, title, headline, detail, footer } = describeDisplay(props);
+  const { icon, tone, title, medicationLine, headline, detail, footer } = describeDisplay(props);
   return (
     <View style={styles.summary}>
       <Row gap="xs">
@@ -27,6 +27,7 @@ export function WidgetSummary(props: WidgetProps) {
         </Text>
       </Row>
       <View>
+        {medicationLine !== undefined && <Text variant="smallLabel">{medicationLine}</Text>}
         <Text variant="figure" style={styles.headline}>
           {headline}
         </Text>
@@ -45,18 +46,19 @@ export function WidgetCountdown({
   const { colors } = useTheme();
   const styles = useStyles();
   const { medication, entry } = countdown;
-  const { tone, title, headline } = describeCountdown(countdown, props);
+  const { tone, title, medicationLine, headline } = describeCountdown(countdown, props);
   return (
     <Row wrap gap="lg">
       <Ring size={ringSize} {...describeRing(entry)} colors={getRingColors(colors, tone)} />
       <Cell minWidth={116}>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading">{medicationLine ?? title}</Text>
         {typeof headline !== 'string' && (
           <Text variant="heading" color="accent">
             {headline}
           </Text>
         )}
         <Text variant="smallLabel">{entry.dueLine}</Text>
+        {entry.phase === 'notLogged' && <Text variant="caption">{entry.footer}</Text>}
         <Text variant="caption">
           {props.showsNames ? medication.lastLineWithSite : medication.lastLine}
         </Text>

@@ -37,14 +37,14 @@ export function LockScreenWidgets(props: WidgetProps) {
 }
 
 function RectangularLines(props: WidgetProps) {
-  const { title, headline, detail, footer, summary } = describeDisplay(props);
+  const { title, medicationLine, headline, detail, footer, summary } = describeDisplay(props);
   const countdown = props.display.kind === 'countdowns' ? props.display.countdowns[0] : undefined;
   const isShotDay = countdown?.entry.phase === 'shotDay' || countdown?.entry.phase === 'due';
 
   let lines = [title, headline, detail];
   if (countdown && isShotDay)
-    lines = [countdown.medication.shotDayTitle, headline, props.showsNames ? title : detail];
-  else if (countdown) lines = [summary, detail, props.showsNames ? title : footer];
+    lines = [countdown.medication.shotDayTitle, headline, medicationLine ?? detail];
+  else if (countdown) lines = [summary, detail, medicationLine ?? footer];
 
   return lines.map((line, index) => (
     <Text

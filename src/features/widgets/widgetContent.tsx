@@ -19,6 +19,8 @@ interface WidgetContent {
   readonly icon: IconComponent;
   readonly tone: Tone;
   readonly title: string;
+  /** "Wegovy · 0.5 mg", if the widget may display it. */
+  readonly medicationLine?: string;
   readonly headline: ReactNode;
   readonly detail: string;
   readonly footer: string;
@@ -54,7 +56,7 @@ export function describeCountdown(
     ...entry,
     icon: isMissed ? ClockIcon : ROUTE_ICONS[medication.route],
     tone: isMissed ? 'notice' : 'accent',
-    title: showsNames ? joinDetails(medication.name, medication.doseText) : entry.title,
+    medicationLine: showsNames ? joinDetails(medication.name, medication.doseText) : undefined,
     headline:
       entry.phase === 'shotDay' && hasTimer ? <LiveTimer until={entry.dueAt} /> : entry.headline,
   };
