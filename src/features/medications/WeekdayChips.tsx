@@ -1,13 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { WEEKDAYS, type Weekday } from '@/core/calendar';
 import { Chip } from '@/design/Chips';
-import { Row } from '@/design/layout';
+import { Column, Row } from '@/design/layout';
 import { useFormatter } from '@/diary/hooks';
 import { strings } from '@/i18n/strings';
 import type { FieldProps } from '../shared/useField';
 
-/** Seven 44-point targets do not fit across a small phone, which wraps after this many. */
-const FIRST_ROW_COUNT = 4;
+/** The narrowest window in which a card holds seven 44-point targets in one row. */
+const MIN_SINGLE_ROW_WIDTH = 384;
 
 export function WeekdayChips({ value, onChange }: FieldProps<Weekday>) {
   const { locale, formatWeekday } = useFormatter();
@@ -15,12 +15,14 @@ export function WeekdayChips({ value, onChange }: FieldProps<Weekday>) {
     ...WEEKDAYS.slice(locale.firstWeekday),
     ...WEEKDAYS.slice(0, locale.firstWeekday),
   ];
-  const rows = [weekdays.slice(0, FIRST_ROW_COUNT), weekdays.slice(FIRST_ROW_COUNT)];
+  const { width, fontScale } = useWindowDimensions();
+  const fitsSingleRow = width >= MIN_SINGLE_ROW_WIDTH * Math.max(1, fontScale);
+  const rows = fitsSingleRow ? [weekdays] : [weekdays.slice(0, 4), weekdays.slice(4)];
 
   return (
-    <Row wrap role="radiogroup" aria-label={strings.medications.weekday} style={styles.dense}>
+    <Column gap="sm" role="radiogroup" aria-label={strings.medications.weekday}>
       {rows.map((row, rowIndex) => (
-        <Row key={rowIndex} wrap style={[styles.dense, { flexGrow: row.length }]}>
+        <Row key={rowIndex} wrap style={styles.row}>
           {row.map((weekday) => (
             <Chip
               key={weekday}
@@ -33,8 +35,8 @@ export function WeekdayChips({ value, onChange }: FieldProps<Weekday>) {
           ))}
         </Row>
       ))}
-    </Row>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ dense: { columnGap: 2 } });
+const styles = StyleSheet.create({ row: { columnGap: 2 } });
