@@ -41,6 +41,12 @@ export function countRecords(collections: Record<CollectionName, readonly unknow
   return COLLECTION_NAMES.reduce((count, name) => count + collections[name].length, 0);
 }
 
+export function getNonEmptyCollections(
+  collections: Record<CollectionName, readonly unknown[]>,
+): CollectionName[] {
+  return COLLECTION_NAMES.filter((name) => collections[name].length > 0);
+}
+
 export function buildCollections(
   buildRecords: <Name extends CollectionName>(name: Name) => readonly RecordByCollection[Name][],
 ): Collections {

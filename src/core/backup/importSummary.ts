@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 import { groupByKey, indexById } from '../arrays';
 import type { Instant } from '../calendar';
 import { getRecordChange, type DiaryChange } from '../change';
-import { COLLECTION_NAMES } from '../collections';
+import { getNonEmptyCollections } from '../collections';
 import { isInFuture } from '../commands/guards';
 import { normalizeSchedule } from '../commands/medications';
 import type { CollectionName, Diary, Medication } from '../model';
@@ -93,7 +93,7 @@ export function summarizeImport(
     weights.filter(({ id }) => !weightsById.has(id)).length;
   const skippedWeightCount = countAbsentWeights(backup.weights);
 
-  const collections = COLLECTION_NAMES.filter((name) => backup[name].length > 0).map((name) =>
+  const collections = getNonEmptyCollections(backup).map((name) =>
     countChanges(change, name, backup[name].length - (name === 'weights' ? skippedWeightCount : 0)),
   );
   const sumCounts = (key: keyof RecordCounts) =>

@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES } from '@/core/collections';
+import { getNonEmptyCollections } from '@/core/collections';
 import { clearDiary } from '@/core/commands/settings';
 import { Button } from '@/design/Button';
 import { Card, Footnote, SectionHeading } from '@/design/Card';
@@ -20,7 +20,7 @@ export function DeleteAllScreen() {
   const { confirmAndDelete } = useActions();
   const diary = useDiary();
   const exporter = useExport();
-  const collectionNames = COLLECTION_NAMES.filter((name) => diary[name].length > 0);
+  const collectionNames = getNonEmptyCollections(diary);
 
   async function deleteAllData() {
     const isDeleted = await confirmAndDelete({

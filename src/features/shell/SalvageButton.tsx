@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, countRecords } from '@/core/collections';
+import { countRecords, getNonEmptyCollections } from '@/core/collections';
 import type { Diary } from '@/core/model';
 import { readRawEntries } from '@/db/readDiary';
 import { salvageDiary } from '@/db/salvageDiary';
@@ -13,7 +13,7 @@ import { useActions } from '../shared/useActions';
 const text = strings.shell.salvage;
 
 function formatRecordCounts(diary: Diary): string {
-  return COLLECTION_NAMES.filter((name) => diary[name].length > 0)
+  return getNonEmptyCollections(diary)
     .map((name) => `${strings.backup.collections[name]}: ${diary[name].length}`)
     .join('\n');
 }
